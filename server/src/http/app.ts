@@ -1,0 +1,85 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Services } from '../services';
+import { sendError, tooManyRequests } from './errors';
+import { BODY_BYTES, CALLS_PER_MINUTE, SOCKET_MESSAGE_BYTES } from './limits';
+import { routes } from './routes';
+import { serveWebApp } from './web-app';
+
+const OWN_MEDIA = ["'self'", 'blob:', 'data:'];
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'self'"],
+  // React Native for Web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: OWN_MEDIA,
+  mediaSrc: OWN_MEDIA,
+  fontSrc: OWN_MEDIA,
+  connectSrc: OWN_MEDIA,
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Many clients send a JSON content type with no body, as for signing out. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null, undefined),
+  );
+}
+
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { config } = services;
+  const app = Fastify({
+    logger: { level: config.logLevel },
+    trustProxy: config.trustProxy,
+    bodyLimit: BODY_BYTES,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  });
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(sendError);
+  acceptEmptyJson(app);
+
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(rateLimit, {
+    global: false,
+    max: CALLS_PER_MINUTE,
+    timeWindow: 60_000,
+    keyGenerator: ({ caller, ip }) => (caller && 'user' in caller ? caller.user.userId : ip),
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
+  });
+  await app.register(websocket, {
+    options: {
+      maxPayload: SOCKET_MESSAGE_BYTES,
+      handleProtocols: (offered) => offered.has('bearer') && 'bearer',
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Store Room Operations', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const route of routes) route(app, services);
+  await serveWebApp(app, config.webDir);
+  return app;
+}

@@ -1,0 +1,5 @@
+import type { Route } from './route';
+import { statusRoutes } from './status-routes';
+
+/** Every route of the API. */
+export const routes: Route[] = [...statusRoutes];

@@ -1,0 +1,48 @@
+import type { AddressInfo } from 'node:net';
+import type { Config } from './config';
+import { openDatabase } from './database';
+import { createApp } from './http/app';
+import { OperatorError } from './operator-error';
+import { createServices, type Services } from './services';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  close(): Promise<void>;
+}
+
+/** How long requests under way may take to finish once the server is told to stop. */
+const GRACE_MS = 3000;
+
+function urlOf({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://localhost:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function startServer({
+  now = Date.now,
+  ...config
+}: Config & { now?: () => number }): Promise<RunningServer> {
+  const database = await openDatabase(config);
+  const services = await createServices(config, database, now);
+  const app = await createApp(services);
+
+  async function close(): Promise<void> {
+    const cutOff = setTimeout(() => {
+      for (const socket of app.websocketServer.clients) socket.terminate();
+      app.server.closeAllConnections();
+    }, GRACE_MS);
+    await app.close();
+    clearTimeout(cutOff);
+    await database.close();
+  }
+
+  try {
+    await app.listen({ port: config.port, host: config.host });
+  } catch (error) {
+    await close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${config.port} is in use. Stop what is using it, or set PORT to another.`);
+  }
+  return { url: urlOf(app.server.address() as AddressInfo), services, close };
+}

@@ -1,0 +1,21 @@
+import { createAccounts, type Accounts } from './accounts';
+import type { Config } from './config';
+import type { Database } from './database';
+
+/** What a route is handed. */
+export interface Services {
+  config: Config;
+  database: Database;
+  /** The server's clock, in milliseconds. Nothing else tells the time. */
+  now: () => number;
+  accounts: Accounts;
+}
+
+export async function createServices(
+  config: Config,
+  database: Database,
+  now: () => number,
+): Promise<Services> {
+  const accounts = await createAccounts(database, now);
+  return { config, database, now, accounts };
+}
