@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RootLayer } from '@/components/ui/top-layer';
+import { restoreLanguage } from '@/lib/i18n/language';
+import { loadFonts } from '@/lib/platform/fonts';
+import { colors } from '@/lib/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const [prepared, setPrepared] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() => {
+      setPrepared(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  if (!prepared) return null;
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar style="dark" />
+      <Stack
+        screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle: styles.page }}
+      />
+      <RootLayer />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, tones, type ColorName, type Tone } from '@/lib/theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export const TONE_INKS: Record<Tone, ColorName> = {
+  crimson: 'crimson',
+  navy: 'navy',
+  amber: 'amberInk',
+  green: 'green',
+  grey: 'muted',
+  white: 'crimson',
+};
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone = 'navy', icon, style }: BadgeProps) {
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].ground }, style]}>
+      {icon && <Icon name={icon} size={12} color={TONE_INKS[tone]} />}
+      <Text variant="tag" color={TONE_INKS[tone]} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface CountBadgeProps {
+  count: number;
+  /** White, for crimson and navy grounds; otherwise crimson. */
+  onDark?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CountBadge({ count, onDark, style }: CountBadgeProps) {
+  return (
+    <View style={[styles.count, { backgroundColor: onDark ? tones.white.ground : tones.white.ink }, style]}>
+      <Text variant="tag" color={onDark ? 'crimson' : 'white'}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+  },
+  count: {
+    minWidth: 21,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+  },
+});

@@ -1,0 +1,31 @@
+import type { Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TapProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** The base of everything tappable: a button that shows when it is pressed or disabled. */
+export function Tap({ style, disabled, ...rest }: TapProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

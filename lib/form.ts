@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { t } from './i18n';
+import { common } from './i18n/locales/en/common';
+
+const isInvalidKey = (message: string): message is keyof typeof common.invalid =>
+  Object.hasOwn(common.invalid, message);
+
+/** Turns a schema's short key, such as `bad_amount`, into a sentence. A sentence passes through. */
+export function errorText(message: string | undefined): string | undefined {
+  return message && isInvalidKey(message) ? t(`common.invalid.${message}`) : message;
+}
+
+/** Words for the checks that a schema gives no message of its own. */
+function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
+  if (issue.code === 'too_small') {
+    const limit = issue.minimum.toLocaleString('en');
+    if (issue.origin === 'array') return 'required';
+    return t(issue.origin === 'string' ? 'common.limits.minLength' : 'common.limits.min', { limit });
+  }
+  if (issue.code === 'too_big') {
+    const limit = issue.maximum.toLocaleString('en');
+    return t(issue.origin === 'string' ? 'common.limits.maxLength' : 'common.limits.max', { limit });
+  }
+  const wantsNumber = issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected);
+  return wantsNumber ? 'bad_number' : 'bad_value';
+}
+
+/** What is wrong with one value, as a sentence; undefined when it passes. */
+export function problemWith(schema: z.ZodType, value: unknown): string | undefined {
+  return errorText(schema.safeParse(value, { error: describeIssue }).error?.issues[0]?.message);
+}
+
+/** A form checked by a zod schema: on submit, then on each change. `handleSubmit` gets the parsed output. */
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  return useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema as z.ZodType<Output & FieldValues, Input>, { error: describeIssue }),
+    defaultValues,
+  });
+}

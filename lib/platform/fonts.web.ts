@@ -1,0 +1,24 @@
+import Feather from '@expo/vector-icons/Feather';
+import { Asset } from 'expo-asset';
+import { colors } from '@/lib/theme';
+import { fontFiles } from './font-files';
+
+// Each file claims every weight, so a browser never thickens it, while the system's Hangul font
+// still follows the weight that the text asks for.
+const faces = Object.entries(fontFiles).map(
+  ([family, file]) =>
+    `@font-face { font-family: ${family}; font-weight: 100 900; font-display: swap; src: url("${Asset.fromModule(file).uri}"); }`,
+);
+
+const page = `
+  body { background: ${colors.page}; word-break: keep-all; }
+  input:focus-visible, textarea:focus-visible { outline: none; }
+`;
+
+/** Resolves at once: on a slow link, text shows in the system font until the files arrive. */
+export async function loadFonts(): Promise<void> {
+  const sheet = document.createElement('style');
+  sheet.textContent = [...faces, page].join('\n');
+  document.head.append(sheet);
+  Feather.loadFont().catch(console.warn);
+}
