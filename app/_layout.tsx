@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootLayer } from '@/components/ui/top-layer';
@@ -11,7 +11,7 @@ import { colors } from '@/lib/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout() {
+export default function RootLayout(): ReactNode {
   const [prepared, setPrepared] = useState(false);
 
   useEffect(() => {

@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
 import { TabBar } from '@/components/shell/tab-bar';
 import { UnderTabBar } from '@/components/ui/screen';
 
-export default function TabsLayout() {
+export default function TabsLayout(): ReactNode {
   return (
     <UnderTabBar value>
       <Tabs

@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { Choice, Header, Screen } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { chooseLanguage, languageSetting } from '@/lib/i18n/language';
 import { useObservable } from '@/lib/use-observable';
 
-export default function MoreScreen() {
+export default function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useObservable(languageSetting);
   return (

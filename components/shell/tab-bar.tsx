@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Tap, Text } from '@/components/ui';
 import { useBottomMargin } from '@/components/ui/screen';
@@ -13,7 +14,7 @@ interface TabBarProps {
   onSelect(name: TabName): void;
 }
 
-export function TabBar({ routes, active, badges, onSelect }: TabBarProps) {
+export function TabBar({ routes, active, badges, onSelect }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const bottom = useBottomMargin();
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, tones, type ColorName, type Tone } from '@/lib/theme';
 import { Icon, type IconName } from './icon';
@@ -19,7 +20,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'navy', icon, style }: BadgeProps) {
+export function Badge({ label, tone = 'navy', icon, style }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].ground }, style]}>
       {icon && <Icon name={icon} size={12} color={TONE_INKS[tone]} />}
@@ -37,7 +38,7 @@ interface CountBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({ count, onDark, style }: CountBadgeProps) {
+export function CountBadge({ count, onDark, style }: CountBadgeProps): ReactNode {
   return (
     <View style={[styles.count, { backgroundColor: onDark ? tones.white.ground : tones.white.ink }, style]}>
       <Text variant="tag" color={onDark ? 'crimson' : 'white'}>

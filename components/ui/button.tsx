@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, sizes, space, type ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './icon';
@@ -29,7 +30,7 @@ export function Button({
   disabled,
   style,
   ...rest
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const ink = INKS[variant];
   return (
     <Tap

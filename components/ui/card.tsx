@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radius, shadows, sizes, space, type ColorName } from '@/lib/theme';
 
@@ -8,7 +9,7 @@ export interface CardProps extends ViewProps {
   list?: boolean;
 }
 
-export function Card({ stripe, list, style, children, ...rest }: CardProps) {
+export function Card({ stripe, list, style, children, ...rest }: CardProps): ReactNode {
   return (
     <View style={[styles.card, list && styles.list, stripe && styles.striped, style]} {...rest}>
       {stripe && (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
@@ -69,11 +70,11 @@ function Pills<T>({ options, picked, role, onPick, ...frame }: PillsProps<T>) {
 }
 
 /** Pick one. An option's value may be `null`, for "none". */
-export function Choice<T>({ value, onChange, ...rest }: ChoiceProps<T>) {
+export function Choice<T>({ value, onChange, ...rest }: ChoiceProps<T>): ReactNode {
   return <Pills role="radio" picked={[value]} onPick={onChange} {...rest} />;
 }
 
-export function MultiChoice<T>({ value = [], onChange, ...rest }: ChoiceProps<T, T[]>) {
+export function MultiChoice<T>({ value = [], onChange, ...rest }: ChoiceProps<T, T[]>): ReactNode {
   const toggle = (item: T) =>
     onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
   return <Pills role="checkbox" picked={value} onPick={toggle} {...rest} />;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { dateLabel } from '@/lib/i18n/dates';
@@ -16,7 +16,7 @@ export interface DateFieldProps extends FieldFrameProps {
   max?: string;
 }
 
-export function DateField({ value, onChange, min, max, ...frame }: DateFieldProps) {
+export function DateField({ value, onChange, min, max, ...frame }: DateFieldProps): ReactNode {
   const { i18n } = useTranslation();
   const [open, setOpen] = useState(false);
   const pill = [pillStyles.pill, open && pillStyles.focused, !!frame.error && pillStyles.invalid];

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { dialogs } from '@/lib/dialog';
 import { useTranslation } from '@/lib/i18n';
@@ -7,7 +8,7 @@ import { Button } from './button';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
-export function DialogHost() {
+export function DialogHost(): ReactNode {
   const { t } = useTranslation();
   const [dialog] = useObservable(dialogs);
   if (!dialog) return null;

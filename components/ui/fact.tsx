@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { Text } from './text';
@@ -12,7 +13,7 @@ interface FactProps {
 }
 
 /** A white label-and-value pill. */
-export function Fact({ label, value, strong, style, testID }: FactProps) {
+export function Fact({ label, value, strong, style, testID }: FactProps): ReactNode {
   return (
     <View style={[styles.fact, style]} testID={testID}>
       <Text variant="label">{label}</Text>

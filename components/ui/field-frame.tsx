@@ -22,7 +22,7 @@ export function FieldFrame({
   error,
   style,
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
   return (
     <View style={[styles.frame, style]}>
       {!hideLabel && (

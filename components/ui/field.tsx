@@ -27,7 +27,7 @@ export function Field({
   right,
   secureTextEntry,
   ...input
-}: FieldProps) {
+}: FieldProps): ReactNode {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -76,7 +76,7 @@ export interface SearchFieldProps extends Omit<FieldProps, 'value' | 'onChangeTe
 }
 
 /** Its label is the placeholder. */
-export function SearchField(props: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const clear = props.value !== '' && (
     <IconButton

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Choice, type ChoiceProps } from './choice';
 import { Field, type FieldProps } from './field';
@@ -27,7 +28,7 @@ export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   ...rest
-}: Bound<FieldProps, Values, Output>) {
+}: Bound<FieldProps, Values, Output>): ReactNode {
   return <Field {...useTextBinding({ control, name })} {...rest} />;
 }
 
@@ -35,7 +36,7 @@ export function FormTimeField<Values extends FieldValues, Output>({
   control,
   name,
   ...rest
-}: Bound<FieldProps, Values, Output>) {
+}: Bound<FieldProps, Values, Output>): ReactNode {
   return <TimeField {...useTextBinding({ control, name })} {...rest} />;
 }
 
@@ -43,7 +44,7 @@ export function FormChoice<Values extends FieldValues, Output, T>({
   control,
   name,
   ...rest
-}: Bound<ChoiceProps<T>, Values, Output>) {
+}: Bound<ChoiceProps<T>, Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Choice<T> value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />
@@ -54,7 +55,7 @@ export function FormStepper<Values extends FieldValues, Output>({
   control,
   name,
   ...rest
-}: Bound<StepperProps, Values, Output>) {
+}: Bound<StepperProps, Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Stepper value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...rest} />

@@ -28,7 +28,7 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function Header({ title, subtitle, back, count, right, children }: HeaderProps) {
+export function Header({ title, subtitle, back, count, right, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isCounter } = useLayout();
   const banner = useContext(HeaderBanner);

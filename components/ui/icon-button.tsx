@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes, type ColorName } from '@/lib/theme';
 import { Icon, type IconName } from './icon';
@@ -22,7 +23,7 @@ export function IconButton({
   size = 22,
   style,
   ...rest
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   return (
     <Tap
       aria-label={label}
@@ -36,7 +37,7 @@ export function IconButton({
 }
 
 /** The round crimson "+", for a Screen's `floating` slot. */
-export function AddButton(props: Pick<IconButtonProps, 'label' | 'onPress' | 'testID'>) {
+export function AddButton(props: Pick<IconButtonProps, 'label' | 'onPress' | 'testID'>): ReactNode {
   return <IconButton icon="plus" color="white" ground="crimson" size={28} style={styles.add} {...props} />;
 }
 

@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
 import { colors, type ColorName } from '@/lib/theme';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -10,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'navy' }: IconProps) {
+export function Icon({ name, size = 20, color = 'navy' }: IconProps): ReactNode {
   return <Feather name={name} size={size} color={colors[color]} aria-hidden />;
 }

@@ -24,7 +24,7 @@ export interface ListRowProps {
   testID?: string;
 }
 
-export function ListRow(props: ListRowProps) {
+export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, left, right, actions, onPress, danger, disabled, pending, testID } = props;
   const content = (
     <>

@@ -14,7 +14,7 @@ interface NoticeProps {
 }
 
 /** A tinted sentence within a screen or sheet: a warning, a consequence or a failed save. */
-export function Notice({ text, tone = 'amber', icon, right }: NoticeProps) {
+export function Notice({ text, tone = 'amber', icon, right }: NoticeProps): ReactNode {
   const alarming = tone === 'crimson' || tone === 'amber';
   return (
     <View

@@ -16,7 +16,7 @@ interface OverlayProps {
 }
 
 /** The blurred navy veil that sheets and dialogs stand on. */
-export function Overlay({ label, place, onDismiss, children, above }: OverlayProps) {
+export function Overlay({ label, place, onDismiss, children, above }: OverlayProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <Modal

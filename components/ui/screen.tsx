@@ -53,7 +53,7 @@ export function Screen({
   contentStyle,
   children,
   testID,
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { gutter, isCounter } = useLayout();
   const bottomSpace = useBottomSpace();

@@ -9,7 +9,7 @@ interface SectionProps {
   children: ReactNode;
 }
 
-export function Section({ title, right, children }: SectionProps) {
+export function Section({ title, right, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.head}>

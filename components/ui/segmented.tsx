@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { Tap } from './tap';
@@ -20,7 +21,7 @@ export function Segmented<T extends string>({
   label,
   onDark,
   style,
-}: SegmentedProps<T>) {
+}: SegmentedProps<T>): ReactNode {
   return (
     <View role="tablist" aria-label={label} style={[styles.well, onDark && styles.darkWell, style]}>
       {options.map((option) => {

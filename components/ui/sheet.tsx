@@ -55,7 +55,7 @@ export function Sheet({
   wide,
   children,
   testID,
-}: SheetProps) {
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { isCounter } = useLayout();
   const { bottom } = useSafeAreaInsets();

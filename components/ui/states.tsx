@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { colors, radius, sizes, space } from '@/lib/theme';
@@ -13,7 +14,7 @@ interface EmptyStateProps {
   action?: { label: string; run(): unknown };
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.state}>
       <View style={styles.ring}>
@@ -32,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   );
 }
 
-export function LoadingState({ label }: { label?: string }) {
+export function LoadingState({ label }: { label?: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.state} aria-busy>
@@ -48,7 +49,7 @@ interface ErrorStateProps {
   onRetry?(): unknown;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState

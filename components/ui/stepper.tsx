@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { FieldFrame, pillStyles, type FieldFrameProps } from './field-frame';
@@ -12,7 +13,7 @@ export interface StepperProps extends FieldFrameProps {
   format?(value: number): string;
 }
 
-export function Stepper({ value, onChange, min, max, format = String, ...frame }: StepperProps) {
+export function Stepper({ value, onChange, min, max, format = String, ...frame }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { label } = frame;
   return (

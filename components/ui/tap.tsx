@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -14,7 +14,7 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything tappable: a button that shows when it is pressed or disabled. */
-export function Tap({ style, disabled, ...rest }: TapProps) {
+export function Tap({ style, disabled, ...rest }: TapProps): ReactNode {
   return (
     <Pressable
       role="button"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typography, type ColorName, type TextVariant } from '@/lib/theme';
 
@@ -7,7 +8,7 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-export function Text({ variant = 'body', color, center, style, ...rest }: TextProps) {
+export function Text({ variant = 'body', color, center, style, ...rest }: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

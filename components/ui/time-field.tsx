@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { PlatformPicker } from '@/lib/platform/date-time-picker';
@@ -17,7 +17,7 @@ function pickerStart(text: string): string {
   return /^([01]\d|2[0-3])[0-5]\d$/.test(digits) ? `${digits.slice(0, 2)}:${digits.slice(2)}` : '00:00';
 }
 
-export function TimeField({ style, ...field }: TimeFieldProps) {
+export function TimeField({ style, ...field }: TimeFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const [open, setOpen] = useState(false);
   const onPhone = Platform.OS !== 'web';

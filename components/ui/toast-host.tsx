@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
@@ -60,7 +60,7 @@ function ToastPill({ toast: { id, text, tone = 'info', action, expiresAt } }: { 
 }
 
 /** Beside the tab bar where there is room, else over the header: never over rooms or waiting names. */
-export function ToastHost() {
+export function ToastHost(): ReactNode {
   const shown = useObservable(toasts);
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();

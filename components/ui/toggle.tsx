@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { Icon } from './icon';
@@ -14,7 +15,7 @@ export interface ToggleProps {
 }
 
 /** A switch whose whole row is the target. */
-export function Toggle({ label, hint, value, onChange, disabled, style }: ToggleProps) {
+export function Toggle({ label, hint, value, onChange, disabled, style }: ToggleProps): ReactNode {
   return (
     <Tap
       role="switch"

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { observable } from '@/lib/observable';
 import { useObservable } from '@/lib/use-observable';
 import { DialogHost } from './dialog-host';
@@ -23,11 +23,11 @@ function Hosts({ layer }: { layer?: string }) {
 }
 
 /** Toasts and dialogs while no sheet is open. Mounted once, at the root. */
-export function RootLayer() {
+export function RootLayer(): ReactNode {
   return <Hosts />;
 }
 
-export function SheetLayer() {
+export function SheetLayer(): ReactNode {
   const id = useId();
   useEffect(() => {
     openSheets.set([...openSheets.get(), id]);

@@ -1,4 +1,5 @@
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '@/lib/theme';
 
@@ -30,7 +31,7 @@ export function PlatformPicker({
   open,
   onChange,
   onClose,
-}: DateTimePickerProps) {
+}: DateTimePickerProps): ReactNode {
   if (!open) return null;
   const ios = Platform.OS === 'ios';
 

@@ -1,9 +1,9 @@
-import { useState, type CSSProperties } from 'react';
+import { useState, type CSSProperties, type ReactNode } from 'react';
 import { colors, fonts, sizes } from '@/lib/theme';
 import type { DateTimePickerProps } from './date-time-picker';
 
 /** The browser's own input, always showing. Half-typed and out-of-range values are not reported. */
-export function PlatformPicker({ mode, value, min, max, label, onChange }: DateTimePickerProps) {
+export function PlatformPicker({ mode, value, min, max, label, onChange }: DateTimePickerProps): ReactNode {
   const [draft, setDraft] = useState<string | null>(null);
   return (
     <input
