@@ -38,8 +38,11 @@ export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({
+  'use no memo';
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema as z.ZodType<Output & FieldValues, Input>, { error: describeIssue }),
     defaultValues,
   });
+  // react-hook-form changes one object in place, which the React Compiler would take for unchanged.
+  return { ...form, watch: form.watch.bind(null) as typeof form.watch };
 }

@@ -22,11 +22,13 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'navy', icon, style }: BadgeProps): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].ground }, style]}>
-      {icon && <Icon name={icon} size={12} color={TONE_INKS[tone]} />}
-      <Text variant="tag" color={TONE_INKS[tone]} numberOfLines={1}>
-        {label}
-      </Text>
+    <View style={[styles.hug, style]}>
+      <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+        {icon && <Icon name={icon} size={12} color={TONE_INKS[tone]} />}
+        <Text variant="tag" color={TONE_INKS[tone]} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -49,7 +51,9 @@ export function CountBadge({ count, onDark, style }: CountBadgeProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  hug: { flexDirection: 'row', alignItems: 'center' },
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

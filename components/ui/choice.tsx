@@ -29,7 +29,7 @@ interface PillsProps<T> extends FieldFrameProps {
 
 function Pills<T>({ options, picked, role, onPick, ...frame }: PillsProps<T>) {
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} error={frame.error === 'required' ? 'not_picked' : frame.error}>
       <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={frame.label} style={styles.pills}>
         {options.map(({ value, label, detail, disabled }) => {
           const checked = picked.includes(value);

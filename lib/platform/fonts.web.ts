@@ -1,6 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
 import { Asset } from 'expo-asset';
-import { colors } from '@/lib/theme';
 import { fontFiles } from './font-files';
 
 // Each file claims every weight, so a browser never thickens it, while the system's Hangul font
@@ -11,7 +10,7 @@ const faces = Object.entries(fontFiles).map(
 );
 
 const page = `
-  body { background: ${colors.page}; word-break: keep-all; }
+  body { word-break: keep-all; }
   input:focus-visible, textarea:focus-visible { outline: none; }
 `;
 

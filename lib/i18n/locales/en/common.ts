@@ -57,6 +57,7 @@ export const common = {
   },
   invalid: {
     required: 'Fill this in.',
+    not_picked: 'Pick one.',
     too_long: 'This is too long.',
     too_short: 'This is too short.',
     bad_text: 'Remove the characters that cannot be shown.',

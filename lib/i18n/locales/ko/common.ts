@@ -54,6 +54,7 @@ export const common: Translation<typeof english> = {
   roles: { owner: '대표', manager: '매니저', team_lead: '팀장', sales: '영업 담당', staff: '직원' },
   invalid: {
     required: '입력해 주세요.',
+    not_picked: '선택해 주세요.',
     too_long: '너무 깁니다.',
     too_short: '너무 짧습니다.',
     bad_text: '표시할 수 없는 문자를 지워 주세요.',
