@@ -1,0 +1,65 @@
+import type { Instant } from './fields';
+import { refuse } from './refusals';
+import { RowSet, type RowRef, type Rows } from './rows';
+import type { Row, TableName } from './tables';
+
+export interface RowChange extends RowRef {
+  before: Row | null;
+  after: Row | null;
+}
+
+export type Patch<T extends TableName> = Partial<Omit<Row<T>, 'id' | 'updatedAt'>>;
+
+/** Writes laid over rows that stay untouched, so dropping a draft undoes all of them. */
+export class Draft extends RowSet {
+  private readonly written = new Map<string, RowChange>();
+
+  constructor(
+    under: Rows,
+    private readonly stamp: Instant,
+  ) {
+    super(under);
+  }
+
+  /** The row, or a `not_found` refusal. */
+  need<T extends TableName>(table: T, id: string): Row<T> {
+    return this.get(table, id) ?? refuse('not_found', { table });
+  }
+
+  insert<T extends TableName>(table: T, fields: Omit<Row<T>, 'updatedAt'>): Row<T> {
+    const row = { ...fields, updatedAt: this.stamp } as Row<T>;
+    if (this.peek(table, row.id)) refuse('duplicate_id');
+    this.write({ table, id: row.id, before: null, after: row });
+    return row;
+  }
+
+  /** Undefined fields are left as they are, and a patch that changes nothing writes nothing. */
+  update<T extends TableName>(table: T, id: string, patch: Patch<T>): Row<T> {
+    const before = this.need(table, id);
+    const differing = Object.entries(patch).filter(
+      ([field, value]) => value !== undefined && value !== (before as Record<string, unknown>)[field],
+    );
+    if (differing.length === 0) return before;
+    const after: Row<T> = { ...before, ...Object.fromEntries(differing), updatedAt: this.stamp };
+    this.write({ table, id, before, after });
+    return after;
+  }
+
+  remove(table: TableName, id: string): void {
+    this.write({ table, id, before: this.need(table, id), after: null });
+  }
+
+  write(change: RowChange): void {
+    const key = change.table + change.id;
+    const earlier = this.written.get(key);
+    const net = earlier ? { ...change, before: earlier.before } : change;
+    if (net.before || net.after) this.written.set(key, net);
+    else this.written.delete(key);
+    this.put(change.table, change.id, change.after);
+  }
+
+  /** One net change for each row written. */
+  changes(): RowChange[] {
+    return [...this.written.values()];
+  }
+}

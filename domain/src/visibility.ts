@@ -1,0 +1,164 @@
+import { isManager } from './fields';
+import type { RowRef, Rows } from './rows';
+import type { Assignment, Field, Membership, Row, TableName } from './tables';
+import { isCurrent, type Window } from './window';
+
+/** Who may read a row, as tags. A viewer who carries any one of them reads it whole or in brief. */
+export interface Audience {
+  full: string[];
+  brief?: string[];
+  /** The member who wrote it; those who block that member do not read it. */
+  author?: string;
+}
+
+export interface Viewer {
+  member: Membership;
+  tags: ReadonlySet<string>;
+  blocked: ReadonlySet<string>;
+}
+
+export type Access = 'full' | 'brief' | 'none';
+
+const EVERYONE = 'all';
+const MANAGER = 'manager';
+const SALES = 'sales';
+
+function tag(kind: 'member' | 'person' | 'lead' | 'handler', id: string | null | undefined): string[] {
+  return id ? [`${kind}:${id}`] : [];
+}
+
+export function viewerOf(rows: Rows, member: Membership): Viewer {
+  const tags = [EVERYONE, ...tag('member', member.id)];
+  if (isManager(member.role)) tags.push(MANAGER);
+  else tags.push(...tag('person', member.staffProfileId));
+  if (member.role === 'sales') tags.push(SALES, ...tag('handler', member.id));
+  if (member.role === 'team_lead') {
+    tags.push(...rows.by('teams', 'leadMembershipId', member.id).flatMap((team) => tag('lead', team.id)));
+  }
+  return { member, tags: new Set(member.active ? tags : []), blocked: new Set() };
+}
+
+/** The tables that `viewerOf` reads: a viewer stays the same until one of them changes. */
+export const VIEWER_TABLES: readonly TableName[] = ['memberships', 'teams'];
+
+interface Readers<T extends TableName> {
+  audience(row: Row<T>, rows: Rows, window: Window): Audience;
+  /** The fields of the brief form, beside `id` and `updatedAt`. */
+  brief?: Field<T>[];
+  /** The rows whose audience, or place in the window, can depend on this one. */
+  affects?(row: Row<T>, rows: Rows): RowRef[];
+}
+
+function tagsOf<R>(rows: R[], tags: (row: R) => string[]): string[] {
+  return [...new Set(rows.flatMap(tags))].sort();
+}
+
+function handlerOf(stay: Assignment, rows: Rows): string[] {
+  return tag('handler', rows.get('room_sessions', stay.sessionId)?.handlerMembershipId);
+}
+
+const everyone = { audience: (): Audience => ({ full: [EVERYONE] }) };
+
+const READERS: { [T in TableName]: Readers<T> } = {
+  stores: everyone,
+  rooms: everyone,
+  teams: everyone,
+  rate_tables: { audience: () => ({ full: [MANAGER] }) },
+  queue_entries: { audience: () => ({ full: [MANAGER, SALES] }) },
+  memberships: {
+    audience: (member) => ({ full: [MANAGER, ...tag('member', member.id)], brief: [EVERYONE] }),
+    brief: ['storeId', 'displayName', 'role', 'active'],
+  },
+  day_closes: {
+    audience: () => ({ full: [MANAGER], brief: [EVERYONE] }),
+    brief: ['storeId', 'businessDate', 'status'],
+  },
+  staff_profiles: {
+    // Whoever reads one of a person's stays or shifts needs the name that goes with it.
+    audience(person, rows, window) {
+      const current = <T extends 'assignments' | 'shifts'>(table: T): Row<T>[] =>
+        rows.held(table, 'staffProfileId', person.id).filter((row) => isCurrent(rows, window, table, row));
+      const stays = current('assignments');
+      return {
+        full: [MANAGER, ...tag('person', person.id), ...tag('lead', person.teamId)],
+        brief: [
+          ...tagsOf(stays, (stay) => handlerOf(stay, rows)),
+          ...tagsOf([...stays, ...current('shifts')], (row) =>
+            row.teamId === person.teamId ? [] : tag('lead', row.teamId),
+          ),
+        ],
+      };
+    },
+    brief: ['storeId', 'displayName'],
+  },
+  shifts: {
+    audience: (shift) => ({
+      full: [MANAGER, ...tag('person', shift.staffProfileId), ...tag('lead', shift.teamId)],
+    }),
+    affects: (shift) => [{ table: 'staff_profiles', id: shift.staffProfileId }],
+  },
+  room_sessions: {
+    audience(session, rows) {
+      const stays = rows.by('assignments', 'sessionId', session.id);
+      return {
+        full: [
+          MANAGER,
+          ...tag('handler', session.handlerMembershipId),
+          ...tagsOf(stays, (stay) => tag('lead', stay.teamId)),
+        ],
+        brief: tagsOf(stays, (stay) => tag('person', stay.staffProfileId)),
+      };
+    },
+    brief: ['roomId', 'businessDate'],
+    affects: (session, rows) =>
+      rows.by('assignments', 'sessionId', session.id).map(({ id }) => ({ table: 'assignments', id })),
+  },
+  assignments: {
+    audience: (stay, rows) => ({
+      full: [
+        MANAGER,
+        ...tag('person', stay.staffProfileId),
+        ...tag('lead', stay.teamId),
+        ...handlerOf(stay, rows),
+      ],
+    }),
+    affects: (stay) => [
+      { table: 'room_sessions', id: stay.sessionId },
+      { table: 'staff_profiles', id: stay.staffProfileId },
+    ],
+  },
+};
+
+/** The one place that says who reads what. */
+export function audienceOf<T extends TableName>(rows: Rows, window: Window, table: T, row: Row<T>): Audience {
+  return READERS[table].audience(row, rows, window);
+}
+
+export function affectedBy<T extends TableName>(rows: Rows, table: T, row: Row<T>): RowRef[] {
+  return READERS[table].affects?.(row, rows) ?? [];
+}
+
+export function accessOf(viewer: Viewer, audience: Audience | null): Access {
+  if (!audience || (audience.author && viewer.blocked.has(audience.author))) return 'none';
+  for (const name of audience.full) if (viewer.tags.has(name)) return 'full';
+  for (const name of audience.brief ?? []) if (viewer.tags.has(name)) return 'brief';
+  return 'none';
+}
+
+/** The row as that access shows it. A brief row simply lacks the other fields. */
+export function project<T extends TableName>(table: T, row: Row<T>, access: Access): Row<T> | null {
+  if (access !== 'brief') return access === 'full' ? row : null;
+  const fields = ['id', 'updatedAt', ...(READERS[table].brief ?? [])] as Field<T>[];
+  return Object.fromEntries(fields.map((field) => [field, row[field]])) as Row<T>;
+}
+
+/** The row as this viewer may read it, or null. */
+export function visibleRow<T extends TableName>(
+  viewer: Viewer,
+  rows: Rows,
+  window: Window,
+  table: T,
+  row: Row<T>,
+): Row<T> | null {
+  return project(table, row, accessOf(viewer, audienceOf(rows, window, table, row)));
+}
