@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const project = (name: string, include: string[]) => ({ extends: true as const, test: { name, include } });
@@ -7,6 +8,9 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    // A worker runs a database and often a browser beside itself.
+    maxWorkers: availableParallelism() > 4 ? 4 : 2,
     projects: [
       project('domain', ['domain/**/*.test.ts']),
       project('server', ['server/**/*.test.ts']),
