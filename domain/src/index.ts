@@ -20,3 +20,4 @@ export * from './time';
 export * from './visibility';
 export * from './window';
 export * from './wire';
+export * from './accounts';

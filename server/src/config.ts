@@ -9,6 +9,9 @@ export interface Config {
   host: string;
   dataDir: string;
   webDir: string;
+  backupDir: string;
+  /** How many daily backups to keep. With 0, none are made. */
+  dailyBackups: number;
   setupCode: string;
   /** PostgreSQL's address. Without it the embedded database is used. */
   databaseUrl?: string;
@@ -26,6 +29,8 @@ const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   WEB_DIR: z.string().default(resolve(import.meta.dirname, '../../dist')),
+  BACKUP_DIR: z.string().optional(),
+  DAILY_BACKUPS: z.coerce.number().int().min(0).optional(),
   SETUP_CODE: z.string().optional(),
   DATABASE_URL: z
     .string()
@@ -58,6 +63,8 @@ export function loadConfig(env: NodeJS.ProcessEnv = process.env): Config {
     host: given.HOST,
     dataDir,
     webDir: resolve(given.WEB_DIR),
+    backupDir: resolve(given.BACKUP_DIR ?? join(dataDir, 'backups')),
+    dailyBackups: given.DAILY_BACKUPS ?? (given.DATABASE_URL ? 0 : 14),
     setupCode: given.SETUP_CODE ?? keptSetupCode(dataDir),
     databaseUrl: given.DATABASE_URL,
     trustProxy: given.TRUST_PROXY,

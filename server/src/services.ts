@@ -16,6 +16,6 @@ export async function createServices(
   database: Database,
   now: () => number,
 ): Promise<Services> {
-  const accounts = await createAccounts(database, now);
+  const accounts = await createAccounts(config, database, now);
   return { config, database, now, accounts };
 }

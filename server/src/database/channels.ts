@@ -6,6 +6,11 @@ interface Subscription {
   onReconnect: () => void;
 }
 
+const RESTORED = 'database_restored';
+
+/** Tells every process that all it has cached may be stale, as a lost connection does. */
+export const ANNOUNCE_RESTORE = `notify ${RESTORED}`;
+
 export const listenSql = (channel: string): string => `listen ${pg.escapeIdentifier(channel)};`;
 
 /** LISTEN subscriptions, which outlive the connections that carry them. */
@@ -16,10 +21,13 @@ export function createChannels() {
 
     async attach(client: pg.ClientBase): Promise<void> {
       client.on('notification', ({ channel, payload }) => {
-        for (const each of subscriptions) if (each.channel === channel) each.onPayload(payload ?? '');
+        for (const each of subscriptions) {
+          if (channel === RESTORED) each.onReconnect();
+          else if (channel === each.channel) each.onPayload(payload ?? '');
+        }
       });
       const earlier = [...subscriptions];
-      await client.query(earlier.map((each) => listenSql(each.channel)).join(''));
+      await client.query([RESTORED, ...earlier.map((each) => each.channel)].map(listenSql).join(''));
       for (const each of earlier) each.onReconnect();
     },
   };

@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type pg from 'pg';
 import type { Config } from '../config';
 import { openEmbedded } from './embedded';
 import { migrate } from './migrate';
@@ -16,16 +17,25 @@ export interface Database extends Backend {
 
 type DatabaseConfig = Pick<Config, 'dataDir' | 'databaseUrl' | 'inMemory'>;
 
+function kyselyOver(pool: PostgresPool): Kysely<Schema> {
+  return new Kysely<Schema>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** A query builder for a client that the caller holds, and whose transaction the caller ends. */
+export function kyselyOn(client: pg.ClientBase): Kysely<Schema> {
+  const held = { query: client.query.bind(client), release() {} };
+  return kyselyOver({ connect: async () => held, async end() {} });
+}
+
 /** Connects without touching the schema. */
 export async function connectDatabase(config: DatabaseConfig): Promise<Database> {
   const backend = config.databaseUrl
     ? await openPostgres(config.databaseUrl)
     : await openEmbedded(config.inMemory ? undefined : config.dataDir);
-  const db = new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool: backend.pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { ...backend, db };
+  return { ...backend, db: kyselyOver(backend.pool) };
 }
 
 export async function openDatabase(config: DatabaseConfig): Promise<Database> {

@@ -13,14 +13,21 @@ export async function appliedMigrations(db: Kysely<Schema>): Promise<string[]> {
 }
 
 /** Brings the schema up to `target`, by default the newest. Processes that start together take turns. */
-export async function migrate(db: Kysely<Schema>, target?: string): Promise<void> {
+export async function migrate(
+  db: Kysely<Schema>,
+  { target, inTransaction }: { target?: string; inTransaction?: boolean } = {},
+): Promise<void> {
   const unknown = (await appliedMigrations(db)).find((name) => !(name in migrations));
   if (unknown) {
     throw new OperatorError(
       `This database was written by a newer release (it has migration ${unknown}). Install that release, or restore an earlier backup.`,
     );
   }
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const migrator = new Migrator({
+    db,
+    disableTransactions: inTransaction,
+    provider: { getMigrations: async () => migrations },
+  });
   const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
   if (error) throw error;
 }

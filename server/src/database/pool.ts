@@ -1,4 +1,5 @@
 import pg from 'pg';
+import type { FolderLock } from './embedded/folder-lock';
 
 const { builtins } = pg.types;
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -14,6 +15,8 @@ export interface Backend {
   pool: pg.Pool;
   /** `onReconnect` runs after a gap in which notifications may have been missed. */
   listen(channel: string, onPayload: (payload: string) => void, onReconnect: () => void): Promise<void>;
+  /** The embedded database's hold on its folder. */
+  lock?: FolderLock;
   close(): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
+import { signInRoutes } from '../accounts/sign-in-routes';
 import type { Route } from './route';
 import { statusRoutes } from './status-routes';
 
 /** Every route of the API. */
-export const routes: Route[] = [...statusRoutes];
+export const routes: Route[] = [...statusRoutes, ...signInRoutes];

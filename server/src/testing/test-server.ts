@@ -25,7 +25,7 @@ async function onCluster(url: string, statement: string): Promise<void> {
 export async function createTestConfig(): Promise<{ config: Config; remove(): Promise<void> }> {
   const dataDir = await mkdtemp(join(tmpdir(), 'sro-test-'));
   const config: Config = {
-    ...loadConfig({ DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'error' }),
+    ...loadConfig({ DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'error', DAILY_BACKUPS: '0' }),
     inMemory: true,
     passwordCost: { memoryCost: 8, timeCost: 1 },
   };

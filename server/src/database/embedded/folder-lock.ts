@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, readdir, realpath, rm, symlink } from 'node:fs/promises';
-import { connect, createServer, type Server } from 'node:net';
+import { connect, createServer, type Server, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from '../../operator-error';
@@ -13,64 +13,82 @@ export class FolderInUseError extends OperatorError {
 }
 
 export interface FolderLock {
+  /** Takes the connections that other processes make with `connectToHolder`. */
+  onVisitor(handle: (socket: Socket) => void): void;
   release(): Promise<void>;
 }
 
-async function listenAt(address: string): Promise<Server> {
-  const server = createServer((socket) => socket.destroy()).listen(address);
-  await once(server, 'listening');
-  return server.unref();
+/** Where a folder's claimants listen. */
+interface Doors {
+  /** A name for this process, and the names of those who have claimed the folder. */
+  mine: string;
+  list(): Promise<string[]>;
+  address(name: string): string;
+  remove(name: string): Promise<void>;
 }
 
-function isHeld(address: string): Promise<boolean> {
-  return new Promise((resolve) => {
-    const socket = connect(address, () => {
-      socket.destroy();
-      resolve(true);
-    });
-    socket.on('error', ({ code }: NodeJS.ErrnoException) =>
-      resolve(code !== 'ECONNREFUSED' && code !== 'ENOENT'),
-    );
-  });
-}
-
-/** Windows lets one process own a pipe's name. */
-async function lockByPipe(dataDir: string): Promise<FolderLock> {
-  const name = createHash('sha256')
-    .update(await realpath(dataDir))
-    .digest('hex');
-  const server = await listenAt(`\\\\.\\pipe\\sro-${name}`).catch(() => {
-    throw new FolderInUseError(dataDir);
-  });
-  return { release: async () => void server.close() };
-}
-
-/** Each claimant listens first and looks for rivals second, so two that start together cannot both win. */
-async function lockBySocket(dataDir: string): Promise<FolderLock> {
+async function withDoors<T>(dataDir: string, use: (doors: Doors) => Promise<T>): Promise<T> {
   const folder = join(dataDir, 'lock');
-  const mine = randomBytes(6).toString('hex');
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const path = await realpath(folder);
+  if (process.platform === 'win32') {
+    // Windows has no socket files, and lets only one process listen on a pipe's name.
+    const mine = `\\\\.\\pipe\\sro-${createHash('sha256').update(path).digest('hex')}`;
+    return use({ mine, list: async () => [mine], address: (name) => name, remove: async () => {} });
+  }
   // A socket's path holds about 100 bytes, so the folder is reached through a short link.
+  const mine = randomBytes(6).toString('hex');
   const link = join(tmpdir(), `sro-${mine}`);
-  await mkdir(folder, { recursive: true });
-  await symlink(await realpath(folder), link);
-  try {
-    const server = await listenAt(join(link, mine));
-    const release = async (): Promise<void> => {
-      server.close();
-      await rm(join(folder, mine), { force: true });
-    };
-    const others = (await readdir(folder)).filter((name) => name !== mine);
-    if ((await Promise.all(others.map((name) => isHeld(join(link, name))))).includes(true)) {
-      await release();
-      throw new FolderInUseError(dataDir);
+  await symlink(path, link);
+  return use({
+    mine,
+    list: () => readdir(path),
+    address: (name) => join(link, name),
+    remove: (name) => rm(join(path, name), { force: true }),
+  }).finally(() => rm(link));
+}
+
+/** A connection to whoever listens behind one of these names. */
+async function knock(doors: Doors, names: string[]): Promise<Socket | undefined> {
+  for (const name of names) {
+    const socket = connect(doors.address(name));
+    try {
+      await once(socket, 'connect');
+      return socket.on('error', () => {});
+    } catch (error) {
+      if (!/^(ECONNREFUSED|ECONNRESET|ENOENT)$/.test((error as NodeJS.ErrnoException).code ?? ''))
+        throw error;
     }
-    await Promise.all(others.map((name) => rm(join(folder, name), { force: true })));
-    return { release };
-  } finally {
-    await rm(link);
   }
 }
 
-/** Claims a folder by listening on a socket, which the system closes however the process ends. */
-export const lockFolder: (dataDir: string) => Promise<FolderLock> =
-  process.platform === 'win32' ? lockByPipe : lockBySocket;
+/**
+ * Claims a folder by listening on a socket in it, which the system closes however the process ends.
+ * A claimant listens first and looks for rivals second, so two that start together cannot both win.
+ */
+export function lockFolder(dataDir: string): Promise<FolderLock> {
+  return withDoors(dataDir, async (doors) => {
+    let visit = (socket: Socket): void => void socket.destroy();
+    const server: Server = createServer((socket) => visit(socket.on('error', () => {}))).unref();
+    await once(server.listen(doors.address(doors.mine)), 'listening').catch(
+      (error: NodeJS.ErrnoException) => {
+        throw error.code === 'EADDRINUSE' ? new FolderInUseError(dataDir) : error;
+      },
+    );
+    const release = (): Promise<void> => (server.close(), doors.remove(doors.mine));
+
+    const others = (await doors.list()).filter((name) => name !== doors.mine);
+    const rival = await knock(doors, others);
+    if (rival) {
+      rival.destroy();
+      await release();
+      throw new FolderInUseError(dataDir);
+    }
+    await Promise.all(others.map(doors.remove));
+    return { onVisitor: (handle) => void (visit = handle), release };
+  });
+}
+
+export function connectToHolder(dataDir: string): Promise<Socket | undefined> {
+  return withDoors(dataDir, async (doors) => knock(doors, await doors.list()));
+}
