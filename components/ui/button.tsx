@@ -37,7 +37,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.button, styles[variant], compact && styles.compact, busy && styles.busy, style]}
       {...rest}
     >

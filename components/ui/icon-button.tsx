@@ -27,7 +27,7 @@ export function IconButton({
   return (
     <Tap
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.button, ground && { backgroundColor: colors[ground] }, style]}
       {...rest}
     >

@@ -48,7 +48,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View style={styles.row} testID={testID}>
       {onPress ? (
-        <Tap onPress={() => onPress()} disabled={disabled} style={styles.main}>
+        <Tap onPress={() => void onPress()} disabled={disabled} style={styles.main}>
           {content}
         </Tap>
       ) : (
