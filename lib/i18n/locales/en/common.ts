@@ -66,6 +66,8 @@ export const common = {
     bad_date: 'Enter a real date.',
     bad_number: 'Enter a whole number.',
     bad_value: 'Check this value.',
+    bad_timezone: 'Pick a time zone from the list.',
+    password_short: 'Use at least 8 characters.',
   },
   limits: {
     minLength: 'Use at least {{limit}} characters.',

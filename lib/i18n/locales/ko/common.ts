@@ -63,6 +63,8 @@ export const common: Translation<typeof english> = {
     bad_date: '올바른 날짜를 입력하세요.',
     bad_number: '정수를 입력하세요.',
     bad_value: '값을 확인해 주세요.',
+    bad_timezone: '목록에서 시간대를 선택하세요.',
+    password_short: '8자 이상 입력하세요.',
   },
   limits: {
     minLength: '{{limit}}자 이상 입력하세요.',
