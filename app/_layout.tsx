@@ -5,11 +5,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootLayer } from '@/components/ui/top-layer';
+import { watchForUpdates } from '@/lib/app-update';
 import { restoreLanguage } from '@/lib/i18n/language';
 import { loadFonts } from '@/lib/platform/fonts';
 import { colors } from '@/lib/theme';
 
 void SplashScreen.preventAutoHideAsync();
+watchForUpdates();
 
 export default function RootLayout(): ReactNode {
   const [prepared, setPrepared] = useState(false);

@@ -8,6 +8,7 @@ import { exportBundle } from './expo.mjs';
 import { lockFile } from './install.mjs';
 import { withLock } from './lock.mjs';
 import { at, filesUnder, root } from './paths.mjs';
+import { writeServiceWorker } from './service-worker.mjs';
 
 const SOURCES = ['app', 'assets', 'components', 'domain/src', 'lib', 'public', 'scripts/lib'];
 const SETTINGS = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tsconfig.json'];
@@ -56,6 +57,7 @@ export function buildWeb({ quick = process.env.QUICK_BUILD === '1' } = {}) {
     const folder = at('.cache/web-next');
     await exportBundle('web', folder, quick ? ['--no-minify'] : []);
     rmSync(path.join(folder, 'metadata.json'), { force: true });
+    await writeServiceWorker(folder);
     const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
     if (!quick) await Promise.all(compressible.map(precompress));
     writeFileSync(path.join(folder, STAMP), `${quick ? 'quick' : 'full'} ${inputs}`);

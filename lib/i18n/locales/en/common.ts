@@ -23,6 +23,8 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading…',
   pending: 'Waiting to be sent',
+  newVersion: 'A new version is ready.',
+  reload: 'Reload',
   failed: 'Something went wrong',
   failedHint: 'Check the connection and try again.',
   minutes: '{{count}} min',

@@ -26,6 +26,8 @@ export const common: Translation<typeof english> = {
   undo: '되돌리기',
   loading: '불러오는 중…',
   pending: '전송 대기 중',
+  newVersion: '새 버전이 준비되었습니다.',
+  reload: '새로 고침',
   failed: '문제가 생겼습니다',
   failedHint: '연결을 확인하고 다시 시도하세요.',
   minutes: '{{count}}분',
