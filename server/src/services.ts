@@ -1,6 +1,7 @@
 import { createAccounts, type Accounts } from './accounts';
 import type { Config } from './config';
 import type { Database } from './database';
+import { createStores, type Stores } from './store';
 
 /** What a route is handed. */
 export interface Services {
@@ -9,6 +10,7 @@ export interface Services {
   /** The server's clock, in milliseconds. Nothing else tells the time. */
   now: () => number;
   accounts: Accounts;
+  stores: Stores;
 }
 
 export async function createServices(
@@ -17,5 +19,5 @@ export async function createServices(
   now: () => number,
 ): Promise<Services> {
   const accounts = await createAccounts(config, database, now);
-  return { config, database, now, accounts };
+  return { config, database, now, accounts, stores: await createStores(database, now) };
 }

@@ -25,7 +25,7 @@ function kyselyOver(pool: PostgresPool): Kysely<Schema> {
 }
 
 /** A query builder for a client that the caller holds, and whose transaction the caller ends. */
-export function kyselyOn(client: pg.ClientBase): Kysely<Schema> {
+export function kyselyOn(client: Pick<pg.ClientBase, 'query'>): Kysely<Schema> {
   const held = { query: client.query.bind(client), release() {} };
   return kyselyOver({ connect: async () => held, async end() {} });
 }

@@ -1,5 +1,17 @@
+import type { Row, TableName } from '@sro/domain';
+import type { Generated } from 'kysely';
+import type { Head } from '../store/head';
+import type { AuditEntry } from '../store/save';
+
+type InStore<Columns> = Columns & { storeId: string };
+
+/** For reading. A store's rows are written only through `Stores`. */
+type StoreTables = { [T in TableName]: InStore<Row<T>> };
+
 /** Timestamps are ISO 8601 strings, and columns are snake_case in SQL. */
-export interface Schema {
+export interface Schema extends StoreTables {
+  storeClocks: InStore<Head>;
+  auditEntries: InStore<AuditEntry> & { id: Generated<number> };
   users: UsersTable;
   tokens: TokensTable;
   resetCodes: ResetCodesTable;

@@ -1,6 +1,7 @@
 import { signInRoutes } from '../accounts/sign-in-routes';
+import { storeRoutes } from '../store/routes';
 import type { Route } from './route';
 import { statusRoutes } from './status-routes';
 
 /** Every route of the API. */
-export const routes: Route[] = [...statusRoutes, ...signInRoutes];
+export const routes: Route[] = [...statusRoutes, ...signInRoutes, ...storeRoutes];

@@ -1,7 +1,9 @@
 import type { Migration } from 'kysely';
 import * as accounts from './001-accounts';
+import * as storeRows from './002-store-rows';
 
 /** Run in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
+  '002-store-rows': storeRows,
 };

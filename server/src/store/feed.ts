@@ -1,0 +1,104 @@
+import { SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
+import { createCutter, deltaMembers, deltaSince } from './deltas';
+import type { Commit } from './journal';
+import type { Snapshot } from './snapshot';
+import type { Turns } from './turns';
+
+const TRY_AGAIN_LATER = 1013;
+
+/** One socket, as the feed sees it. */
+export interface Outlet {
+  send(frame: string): void;
+  close(code: number): void;
+}
+
+interface Subscriber extends Cursor {
+  membershipId: string;
+  outlet: Outlet;
+  /** Waits to be caught up from its own cursor, and gets no commits until then. */
+  behind: boolean;
+}
+
+/** Sends each of a store's sockets its own share of every commit, as an unbroken chain of deltas. */
+export class Feed {
+  private readonly subscribers = new Set<Subscriber>();
+
+  constructor(
+    private readonly turns: Turns,
+    private readonly now: () => number,
+  ) {}
+
+  get size(): number {
+    return this.subscribers.size;
+  }
+
+  /** Returns the function that ends the subscription. */
+  subscribe(membershipId: string, cursor: Cursor, outlet: Outlet): () => void {
+    const subscriber = { since: cursor.since, scope: cursor.scope, membershipId, outlet, behind: false };
+    this.subscribers.add(subscriber);
+    this.catchUp(subscriber);
+    return () => void this.subscribers.delete(subscriber);
+  }
+
+  publish(snapshot: Snapshot, commit: Commit): void {
+    if (this.subscribers.size === 0) return;
+    const { clock } = snapshot.head;
+    const cut = createCutter(commit, clock);
+    const now = toInstant(this.now());
+    for (const subscriber of this.subscribers) {
+      if (subscriber.behind) continue;
+      const reader = snapshot.reader(subscriber.membershipId);
+      if (!reader || reader.scope !== subscriber.scope || commit.gap) {
+        this.catchUp(subscriber);
+        continue;
+      }
+      const lists = cut(reader.viewer);
+      if (!lists) continue;
+      const members = deltaMembers(subscriber.since ?? null, clock, reader.scope, now, lists);
+      subscriber.since = clock;
+      subscriber.outlet.send(`{"type":"delta",${members}}`);
+    }
+  }
+
+  notify(membershipId: string, notice: Notice): void {
+    const frame: Frame = { type: 'notify', ...notice };
+    for (const subscriber of this.subscribers) {
+      if (subscriber.membershipId === membershipId) subscriber.outlet.send(JSON.stringify(frame));
+    }
+  }
+
+  ping(): void {
+    const serverTime = toInstant(this.now());
+    for (const { outlet, since, behind } of this.subscribers) {
+      if (!behind && since)
+        outlet.send(JSON.stringify({ type: 'ping', updatedAt: since, serverTime } satisfies Frame));
+    }
+  }
+
+  private drop(subscriber: Subscriber, code: number): void {
+    this.subscribers.delete(subscriber);
+    subscriber.outlet.close(code);
+  }
+
+  private catchUp(subscriber: Subscriber): void {
+    const { turns, now } = this;
+    subscriber.behind = true;
+    const task = async (): Promise<void> => {
+      if (!this.subscribers.has(subscriber)) return;
+      const next = await turns.read(async (snapshot, connection) => {
+        const reader = snapshot.reader(subscriber.membershipId);
+        if (!reader) return undefined;
+        const members = await deltaSince(
+          { storeId: turns.storeId, snapshot, connection, now },
+          reader,
+          subscriber,
+        );
+        return { members, since: snapshot.head.clock, scope: reader.scope };
+      });
+      if (!next) return this.drop(subscriber, SOCKET_NOT_A_MEMBER);
+      Object.assign(subscriber, { since: next.since, scope: next.scope, behind: false });
+      subscriber.outlet.send(`{"type":"delta",${next.members}}`);
+    };
+    turns.enqueue(task).catch(() => this.drop(subscriber, TRY_AGAIN_LATER));
+  }
+}
