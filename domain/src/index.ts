@@ -13,6 +13,7 @@ export * from './names';
 export * from './ops';
 export * from './order';
 export * from './refusals';
+export * from './reports';
 export * from './rows';
 export * from './settlement';
 export * from './tables';

@@ -5,6 +5,8 @@ const STYLES = {
   short: { day: 'numeric', month: 'short' },
   /** Fri 8 Jan 2027 */
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof STYLES;

@@ -1,4 +1,30 @@
 import type { Translation } from '../../translation';
 import type { queue as english } from '../en/queue';
 
-export const queue: Translation<typeof english> = {};
+export const queue: Translation<typeof english> = {
+  empty: '대기 중인 손님이 없습니다',
+  emptyHint: '기다리는 손님이나 예약 손님을 추가하세요.',
+  add: '손님 추가',
+  edit: '손님 수정',
+  partyName: '손님 이름',
+  headcount: '인원',
+  guests_other: '{{count}}명',
+  reservationTime: '예약 시간',
+  reservationHint: '예약 없이 온 손님은 비워 두세요.',
+  reservationDay: '영업일',
+  reserved: '{{time}} 예약',
+  due: '{{time}} 예약 시간 지남',
+  waiting: '{{count}}분 대기',
+  seated: '입실',
+  seatedIn: '{{room}} 룸 입실',
+  cancelled: '취소됨',
+  gone: '입실 및 취소',
+  seat: '입실',
+  seatParty: '{{name}} 입실',
+  emptyRooms: '빈 룸: {{rooms}}',
+  noEmptyRoom: '아직 빈 룸이 없습니다.',
+  place: '대기 순번',
+  cancelParty: '대기 취소',
+  cancelQuestion: '{{name}} 대기를 취소할까요?',
+  keep: '그대로 두기',
+};
