@@ -26,7 +26,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription: "The app talks to your store's server on the store's network.",
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: plainHttp, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: plainHttp
+        ? { NSAllowsArbitraryLoads: true }
+        : { NSAllowsLocalNetworking: true },
     },
   },
   android: {

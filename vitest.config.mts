@@ -16,6 +16,7 @@ export default defineConfig({
       project('server', ['server/**/*.test.ts']),
       project('app', ['{lib,components}/**/*.test.ts']),
       project('e2e', ['e2e/**/*.test.ts']),
+      project('scripts', ['scripts/**/*.test.ts']),
     ],
   },
 });

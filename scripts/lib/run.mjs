@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { constants } from 'node:os';
 import { at, root } from './paths.mjs';
 
@@ -52,21 +51,11 @@ export function isAlive(pid) {
   }
 }
 
-/** The shell's parent, where a shell stands between npm and this process, as Debian's does. */
-function shellParent() {
-  try {
-    return /^\d+ \((?:da)?sh\) \S (\d+)/.exec(readFileSync(`/proc/${process.ppid}/stat`, 'utf8'))?.[1];
-  } catch {
-    return undefined;
-  }
-}
-
-/** A killed npm, or its shell, passes no signal on, so their end is watched for instead. */
+/** npm passes signals on to a script that starts with `exec`, but cannot when it is killed outright. */
 function stopWhenNpmEnds() {
   const parent = process.ppid;
-  const npm = shellParent();
   const watch = setInterval(() => {
-    if (process.ppid === parent && isAlive(parent) && shellParent() === npm) return;
+    if (process.ppid === parent && isAlive(parent)) return;
     clearInterval(watch);
     process.kill(process.pid, 'SIGTERM');
   }, 100).unref();
