@@ -17,7 +17,7 @@ const typedPassword = z
   .normalize('NFC')
   .min(1, { error: 'required', abort: true });
 
-export const newPasswordField = typedPassword.min(MIN_PASSWORD, 'password_short');
+export const newPasswordField = typedPassword.min(MIN_PASSWORD);
 
 /** An invite or reset code in capitals, without the spaces and dashes that people type or paste with it. */
 export function cleanCode(text: string): string {
