@@ -10,6 +10,11 @@ export const REFUSALS = {
   name_taken: '{{name}} already exists.',
   voided: 'This has been voided.',
 
+  needs_connection: 'This needs a connection. Try again when you are back online.',
+  no_answer: 'The server did not answer. Check whether this was saved before you try again.',
+  changes_pending: 'This device still has changes to send. Try again once they have gone.',
+  storage_full: 'This device’s storage is full, so the change was not saved. Free some space and try again.',
+
   in_future: 'That time lies in the future.',
   ends_before_start: 'The end would be before the start.',
   overlap: '{{name}} was in room {{room}} from {{from}} to {{to}}.',

@@ -1,1 +1,1 @@
-export const refusals = {};
+export { REFUSALS as refusals } from '@sro/domain';

@@ -1,0 +1,1 @@
+export { noOtherTabs as tabChannel } from '@/lib/sync/ports';
