@@ -4,10 +4,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SyncBanner } from '@/components/sync/sync-banner';
+import { HeaderBanner } from '@/components/ui/header';
 import { RootLayer } from '@/components/ui/top-layer';
 import { watchForUpdates } from '@/lib/app-update';
 import { restoreLanguage } from '@/lib/i18n/language';
 import { loadFonts } from '@/lib/platform/fonts';
+import { AppProvider } from '@/lib/session';
 import { colors } from '@/lib/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -27,10 +30,14 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="dark" />
-      <Stack
-        screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle: styles.page }}
-      />
-      <RootLayer />
+      <AppProvider>
+        <HeaderBanner value={<SyncBanner />}>
+          <Stack
+            screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle: styles.page }}
+          />
+        </HeaderBanner>
+        <RootLayer />
+      </AppProvider>
     </GestureHandlerRootView>
   );
 }

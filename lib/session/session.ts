@@ -199,7 +199,10 @@ export function createSession(deps: SessionDeps): Session {
   }
 
   async function signOut(): Promise<void> {
-    if (token) createApi({ serverUrl, token, fetch: deps.fetch }).post('/auth/logout').catch(() => {});
+    if (token)
+      createApi({ serverUrl, token, fetch: deps.fetch })
+        .post('/auth/logout')
+        .catch(() => {});
     await leave();
   }
 

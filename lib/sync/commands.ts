@@ -55,7 +55,10 @@ export interface CommandHost {
 }
 
 const OK = { ok: true } as const;
-const refused = (code: RefusalCode): { ok: false; refusal: Refusal } => ({ ok: false, refusal: refusal(code) });
+const refused = (code: RefusalCode): { ok: false; refusal: Refusal } => ({
+  ok: false,
+  refusal: refusal(code),
+});
 
 export function createCommands({ transport, timers, newId }: EngineDeps, host: CommandHost): Commands {
   const { outbox, view, clock, connection } = host;

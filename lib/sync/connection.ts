@@ -46,7 +46,10 @@ export interface Connection {
   close(): void;
 }
 
-export function createConnection({ transport, timers, random }: EngineDeps, host: ConnectionHost): Connection {
+export function createConnection(
+  { transport, timers, random }: EngineDeps,
+  host: ConnectionHost,
+): Connection {
   let online = true;
   let reachable = false;
   let closed = false;
@@ -133,7 +136,9 @@ export function createConnection({ transport, timers, random }: EngineDeps, host
     const timely = host.clock.observe(frame.serverTime);
     if (frame.type === 'ping') {
       if (frame.updatedAt > since || !timely) void pull();
-    } else if (frame.from === null ? frame.updatedAt >= since : frame.from === since && frame.scope === scope) {
+    } else if (
+      frame.from === null ? frame.updatedAt >= since : frame.from === since && frame.scope === scope
+    ) {
       apply(frame, known);
     } else if (frame.updatedAt > since || frame.scope !== scope) {
       void pull();

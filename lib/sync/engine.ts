@@ -118,7 +118,9 @@ export function createEngine(deps: EngineDeps): Engine {
     // cache that is older than the op, after a crash or from another tab, still shows it.
     const cursor = replica.position()?.updatedAt ?? '';
     view.refresh(
-      records.filter(({ state, updatedAt = '' }) => state === 'pending' || (state === 'accepted' && updatedAt > cursor)),
+      records.filter(
+        ({ state, updatedAt = '' }) => state === 'pending' || (state === 'accepted' && updatedAt > cursor),
+      ),
     );
     const store = view.rows.get('stores', identity.storeId);
     const me = memberOf(view.rows, identity.userId);
