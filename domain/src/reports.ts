@@ -44,3 +44,30 @@ export const absentDevicesSchema = z.object({
   devices: z.array(z.object({ membershipId: z.string(), lastSeenAt: z.iso.datetime() })),
 });
 export type AbsentDevices = z.infer<typeof absentDevicesSchema>;
+
+const auditedRow = z.record(z.string(), z.unknown()).nullable();
+
+const auditRowSchema = z.object({
+  id: z.int(),
+  storeId: z.string(),
+  actorMembershipId: z.string(),
+  at: z.iso.datetime(),
+  tappedAt: z.iso.datetime(),
+  clientId: z.string().nullable(),
+  opTable: z.string(),
+  action: z.string(),
+  entity: z.string(),
+  entityId: z.string(),
+  before: auditedRow,
+  after: auditedRow,
+});
+export type AuditRow = z.infer<typeof auditRowSchema>;
+
+export const auditPageSchema = z.object({
+  rows: z.array(auditRowSchema),
+  /** Sent as `before`, it gives the next page. */
+  next: z.string().nullable(),
+  /** The room label of each room session that the rows name. */
+  sessionRooms: z.record(z.string(), z.string()),
+});
+export type AuditPage = z.infer<typeof auditPageSchema>;

@@ -129,6 +129,25 @@ const READERS: { [T in TableName]: Readers<T> } = {
   },
 };
 
+/** The audience of stays turned round, for sums over more rows than memory holds: a stay matches any one part. */
+export interface StayReach {
+  all: boolean;
+  staffProfileIds: string[];
+  teamIds: string[];
+  handlerIds: string[];
+}
+
+export function stayReachOf({ tags }: Viewer): StayReach {
+  const ids = (kind: string): string[] =>
+    [...tags].flatMap((name) => (name.startsWith(`${kind}:`) ? [name.slice(kind.length + 1)] : []));
+  return {
+    all: tags.has(MANAGER),
+    staffProfileIds: ids('person'),
+    teamIds: ids('lead'),
+    handlerIds: ids('handler'),
+  };
+}
+
 /** The one place that says who reads what. */
 export function audienceOf<T extends TableName>(rows: Rows, window: Window, table: T, row: Row<T>): Audience {
   return READERS[table].audience(row, rows, window);

@@ -34,6 +34,7 @@ export async function startServer({
     }, GRACE_MS);
     await app.close();
     clearTimeout(cutOff);
+    await services.presence.close();
     await services.stores.close();
     await database.close();
   }

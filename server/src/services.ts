@@ -1,6 +1,7 @@
 import { createAccounts, type Accounts } from './accounts';
 import type { Config } from './config';
 import type { Database } from './database';
+import { createPresence, type Presence } from './reports/presence';
 import { createStores, type Stores } from './store';
 
 /** What a route is handed. */
@@ -11,6 +12,7 @@ export interface Services {
   now: () => number;
   accounts: Accounts;
   stores: Stores;
+  presence: Presence;
 }
 
 export async function createServices(
@@ -19,5 +21,6 @@ export async function createServices(
   now: () => number,
 ): Promise<Services> {
   const accounts = await createAccounts(config, database, now);
-  return { config, database, now, accounts, stores: await createStores(database, now) };
+  const stores = await createStores(database, now);
+  return { config, database, now, accounts, stores, presence: createPresence(database.pool, now) };
 }

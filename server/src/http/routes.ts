@@ -1,7 +1,8 @@
 import { signInRoutes } from '../accounts/sign-in-routes';
+import { reportRoutes } from '../reports/routes';
 import { storeRoutes } from '../store/routes';
 import type { Route } from './route';
 import { statusRoutes } from './status-routes';
 
 /** Every route of the API. */
-export const routes: Route[] = [...statusRoutes, ...signInRoutes, ...storeRoutes];
+export const routes: Route[] = [...statusRoutes, ...signInRoutes, ...storeRoutes, ...reportRoutes];

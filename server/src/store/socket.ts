@@ -50,6 +50,7 @@ export const socketRoute: Route = (app, services) => {
         unsubscribe();
       });
       endWhenSilent(socket);
+      services.presence.watch(socket, member, user.tokenId);
       // The token may have been revoked between its check and the upgrade.
       await identify(services, 'user', request).catch(() => socket.close(SOCKET_SIGNED_OUT));
     },

@@ -47,6 +47,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (store_id, id)
     );
     create index audit_entries_by_row on audit_entries (store_id, entity_id);
+    create index audit_entries_by_kind on audit_entries (store_id, entity, actor_membership_id, at, id);
 
     create table stores (
       store_id uuid not null,
