@@ -1,4 +1,6 @@
 import type { AddressInfo } from 'node:net';
+import { serveCommands } from './admin/relay';
+import { scheduleDailyBackups } from './backup/daily';
 import type { Config } from './config';
 import { openDatabase } from './database';
 import { createApp } from './http/app';
@@ -27,6 +29,9 @@ export async function startServer({
   const services = await createServices(config, database, now);
   const app = await createApp(services);
 
+  database.lock?.onVisitor((socket) => serveCommands(services, socket));
+  const stopBackups = scheduleDailyBackups(services);
+
   async function close(): Promise<void> {
     const cutOff = setTimeout(() => {
       for (const socket of app.websocketServer.clients) socket.terminate();
@@ -36,6 +41,7 @@ export async function startServer({
     clearTimeout(cutOff);
     await services.presence.close();
     await services.stores.close();
+    await stopBackups();
     await database.close();
   }
 

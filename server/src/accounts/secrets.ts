@@ -1,10 +1,4 @@
-import { createHash, randomInt, timingSafeEqual } from 'node:crypto';
-
-/** Capitals and digits, without those that are misread for one another (I, O, 0, 1). */
-const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-
-export const newCode = (): string =>
-  Array.from({ length: 8 }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
+import { createHash, timingSafeEqual } from 'node:crypto';
 
 export const digest = (secret: string): string => createHash('sha256').update(secret).digest('hex');
 

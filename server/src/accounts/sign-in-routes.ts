@@ -1,9 +1,12 @@
 import { changePasswordInput, loginInput, registerInput } from '@sro/domain';
+import type { Kysely } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import type { Schema } from '../database/schema';
 import { HttpError } from '../http/errors';
 import { SIGN_INS_PER_MINUTE } from '../http/limits';
 import { defineRoute } from '../http/route';
+import { replacePassword } from './replace-password';
 
 export const signedIn = z.object({ token: z.string(), userId: z.uuid() });
 
@@ -12,6 +15,22 @@ const wrongCredentials = (): HttpError =>
 
 /** Not a 401, which would send a signed-in app back to Sign in. */
 const wrongPassword = (): HttpError => new HttpError(409, 'wrong_password', 'The current password is wrong.');
+
+/** Checking a password takes a moment, in which it may be changed. This refuses if so, and keeps it until the commit. */
+async function holdPassword(
+  trx: Kysely<Schema>,
+  userId: string,
+  passwordHash: string,
+  refusal: () => HttpError,
+): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('passwordHash', '=', passwordHash)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(refusal);
+}
 
 const register = defineRoute({
   method: 'POST',
@@ -52,14 +71,7 @@ const login = defineRoute({
         .executeTakeFirst();
       if (!(await accounts.checkPassword(user?.passwordHash, password)) || !user) throw wrongCredentials();
       return database.db.transaction().execute(async (trx) => {
-        // A password change during the check must not leave behind a token won with the old password.
-        await trx
-          .selectFrom('users')
-          .select('id')
-          .where('id', '=', user.id)
-          .where('passwordHash', '=', user.passwordHash)
-          .forShare()
-          .executeTakeFirstOrThrow(wrongCredentials);
+        await holdPassword(trx, user.id, user.passwordHash, wrongCredentials);
         return { token: await accounts.issue(trx, user.id), userId: user.id };
       });
     }),
@@ -94,15 +106,8 @@ const changePassword = defineRoute({
       if (!(await accounts.checkPassword(old.passwordHash, body.current))) throw wrongPassword();
       const passwordHash = await accounts.hashPassword(body.next);
       const committed = await database.db.transaction().execute(async (trx) => {
-        await trx
-          .updateTable('users')
-          .set({ passwordHash })
-          .where('id', '=', userId)
-          .where('passwordHash', '=', old.passwordHash)
-          .returning('id')
-          .executeTakeFirstOrThrow(wrongPassword);
-        await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
-        return accounts.revoke(trx, userId, { except: tokenId });
+        await holdPassword(trx, userId, old.passwordHash, wrongPassword);
+        return replacePassword(accounts, trx, userId, passwordHash, tokenId);
       });
       committed();
       return { ok: true };

@@ -1,0 +1,75 @@
+import { join } from 'node:path';
+import type pg from 'pg';
+import { kyselyOn } from '../database';
+import { ANNOUNCE_RESTORE } from '../database/channels';
+import { appliedMigrations, migrate } from '../database/migrate';
+import { migrations } from '../database/migrations';
+import { OperatorError } from '../operator-error';
+import { backUp, backupName, type BackupServices } from './backup';
+import { MEDIA, readManifest, readTables, ROWS } from './format';
+import { loadRows } from './load';
+import { copyMedia } from './media';
+
+/**
+ * Accounts and sign-ins do not go back in time: a phone that was signed out stays out, and one that
+ * signed in since the backup stays in.
+ */
+const KEEP_SIGN_INS = `
+  create temporary table kept_users on commit drop as
+    select id, username, display_name, password_hash, created_at from users;
+  create temporary table kept_tokens on commit drop as
+    select id, user_id, secret_hash, created_at from tokens`;
+const RETURN_SIGN_INS = `
+  insert into users (id, username, display_name, password_hash, created_at)
+    select * from kept_users on conflict do nothing;
+  update users set password_hash = kept.password_hash from kept_users kept where kept.id = users.id;
+  delete from tokens where user_id in (select id from kept_users);
+  insert into tokens (id, user_id, secret_hash, created_at)
+    select * from kept_tokens where user_id in (select id from users)`;
+
+/** A store's epoch is part of every device's scope, so a new one makes them all load the state afresh. */
+const RENEW_EPOCHS = 'update store_clocks set epoch = gen_random_uuid()';
+
+async function dropTables(client: pg.ClientBase): Promise<void> {
+  const names = [...(await readTables(client)).keys()].map(client.escapeIdentifier);
+  await client.query(
+    `drop table if exists ${[...names, 'kysely_migration', 'kysely_migration_lock'].join(', ')}`,
+  );
+}
+
+/** Replaces every store with a backup's, in one transaction, after backing up what it replaces. */
+export async function restore(
+  services: BackupServices,
+  folder: string,
+): Promise<{ createdAt: string; replaced?: string }> {
+  const { config, database, now } = services;
+  const manifest = await readManifest(folder);
+  if (!(manifest.migration in migrations)) {
+    throw new OperatorError(
+      'This backup was written by a newer release. Install that release to restore it.',
+    );
+  }
+  const inUse = (await appliedMigrations(database.db)).length > 0;
+  const replaced = inUse ? join(config.backupDir, backupName('before-restore', now())) : undefined;
+  if (replaced) await backUp(services, replaced);
+  await copyMedia(join(folder, MEDIA), join(config.dataDir, MEDIA));
+
+  const client = await database.pool.connect();
+  try {
+    const db = kyselyOn(client);
+    await client.query('begin; set local idle_in_transaction_session_timeout = 0');
+    if (inUse) {
+      await client.query(KEEP_SIGN_INS);
+      await dropTables(client);
+    }
+    await migrate(db, { target: manifest.migration, inTransaction: true });
+    await loadRows(client, join(folder, ROWS), manifest);
+    await migrate(db, { inTransaction: true });
+    if (inUse) await client.query(RETURN_SIGN_INS);
+    await client.query(`${RENEW_EPOCHS}; delete from reset_codes; analyze; ${ANNOUNCE_RESTORE}; commit`);
+  } finally {
+    // Closing the connection also rolls back a restore that failed.
+    client.release(true);
+  }
+  return { createdAt: manifest.createdAt, replaced };
+}
