@@ -22,3 +22,4 @@ export * from './visibility';
 export * from './window';
 export * from './wire';
 export * from './accounts';
+export * from './dice';

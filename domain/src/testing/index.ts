@@ -1,0 +1,2 @@
+export * from './random-op';
+export * from './world';
