@@ -1,4 +1,4 @@
-import type { Membership } from '@sro/domain';
+import type { Me } from '@sro/domain';
 import { withRoom } from '@/lib/sync/disk';
 import type { KeyValueStore } from '@/lib/sync/ports';
 import { FORMAT, readJson } from '@/lib/sync/records';
@@ -6,18 +6,8 @@ import { FORMAT, readJson } from '@/lib/sync/records';
 const ACCOUNT_KEY = 'sro:account';
 const SERVER_KEY = 'sro:server';
 
-export interface User {
-  userId: string;
-  username: string;
-  displayName: string;
-}
-
-export type StoreMembership = Membership & { storeName: string };
-
-/** The answer of `GET /me`. */
-export interface Me extends User {
-  memberships: StoreMembership[];
-}
+export type User = Omit<Me, 'memberships'>;
+export type StoreMembership = Me['memberships'][number];
 
 /** What lets the app open with no network. */
 export interface Account extends Me {
@@ -25,9 +15,8 @@ export interface Account extends Me {
 }
 
 export function accountOf(me: Me, preferredStoreId?: string | null): Account {
-  const memberships = me.memberships.filter(({ active }) => active);
-  const chosen = memberships.find(({ storeId }) => storeId === preferredStoreId) ?? memberships[0];
-  return { ...me, memberships, storeId: chosen?.storeId ?? null };
+  const chosen = me.memberships.find(({ storeId }) => storeId === preferredStoreId) ?? me.memberships[0];
+  return { ...me, storeId: chosen?.storeId ?? null };
 }
 
 /** The end of the token ties the stored account to it, and is too short to sign in with. */

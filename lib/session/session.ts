@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/query-core';
+import type { Me, SignedIn } from '@sro/domain';
 import { createApi, type Api, type Denial } from '@/lib/api';
 import { observable, type Observable } from '@/lib/observable';
 import { createEngine, type Engine, type EngineDeps, type Transport } from '@/lib/sync';
@@ -11,7 +12,6 @@ import {
   writeAccount,
   writeServerUrl,
   type Account,
-  type Me,
   type StoreMembership,
   type User,
 } from './account';
@@ -189,7 +189,7 @@ export function createSession(deps: SessionDeps): Session {
 
   async function enter(path: string, body: Credentials): Promise<void> {
     const server = { serverUrl, fetch: deps.fetch };
-    const granted = await createApi(server).post<{ token: string }>(path, body);
+    const granted = await createApi(server).post<SignedIn>(path, body);
     await withRoom(storage, () => deps.writeToken(granted.token));
     [token, account] = [granted.token, null];
     await refresh().catch(() => {

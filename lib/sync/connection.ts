@@ -61,6 +61,7 @@ export function createConnection(
   let cancelTimer = (): void => {};
   let pulling: Promise<boolean> | null = null;
   let pullAgain = false;
+  let socketCursor: string | null = null;
 
   function cursor(): Cursor {
     const position = host.position();
@@ -82,6 +83,7 @@ export function createConnection(
     round++;
     reachable = false;
     pulling = null;
+    socketCursor = null;
     cancelTimer();
     closeSocket?.();
     closeSocket = null;
@@ -100,6 +102,12 @@ export function createConnection(
     host.apply(delta, known);
   }
 
+  /** Moving the cursor for nothing would make the socket's next delta start before it. */
+  function onlyLeavesSocket({ from, scope, changes, history = [], outcomes }: Delta): boolean {
+    const empty = changes.length + history.length + outcomes.length === 0;
+    return empty && from !== null && from === socketCursor && scope === cursor().scope;
+  }
+
   async function fetchChanges(): Promise<boolean> {
     const mine = round;
     try {
@@ -112,8 +120,8 @@ export function createConnection(
         if (mine !== round) return false;
         host.clock.measure(delta.serverTime, askedAt);
         // An answer fits only the rows that it was asked for, and a frame may have overtaken it.
-        if (before === applied) apply(delta, known);
-        else if (delta.updatedAt > (cursor().since ?? '')) pullAgain = true;
+        if (before !== applied) pullAgain ||= delta.updatedAt > (cursor().since ?? '');
+        else if (!onlyLeavesSocket(delta)) apply(delta, known);
       } while (pullAgain && mine === round);
       return mine === round;
     } catch (error) {
@@ -133,6 +141,7 @@ export function createConnection(
   function receive(frame: Frame, known: string): void {
     if (frame.type === 'notify') return host.onNotice(frame);
     const { since = '', scope } = cursor();
+    socketCursor = frame.updatedAt;
     const timely = host.clock.observe(frame.serverTime);
     if (frame.type === 'ping') {
       if (frame.updatedAt > since || !timely) void pull();

@@ -1,0 +1,2 @@
+export { renderApp } from './render-app';
+export * from './stand-in-server';
