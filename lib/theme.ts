@@ -25,6 +25,8 @@ export const colors = {
   amber: '#D97706',
   amberInk: '#92400E',
   amberTint: '#FEF3C7',
+  /** A warning on crimson or navy. */
+  gold: '#FCD34D',
   green: '#065F46',
   greenTint: '#D1FAE5',
   greyTint: '#EEF1F6',
