@@ -34,6 +34,7 @@ export interface CallOptions {
 }
 
 export interface Api {
+  /** Gives parsed JSON, or the text of a CSV file. */
   get<T>(path: string, query?: Query, options?: CallOptions): Promise<T>;
   /** The body goes as JSON, or as multipart if it is `FormData`. */
   post<T>(path: string, body?: unknown, options?: CallOptions): Promise<T>;
@@ -69,6 +70,7 @@ export function createApi({ serverUrl, token, storeId, onDenied, fetch: send }: 
     try {
       const response = await (send ?? fetch)(address, { ...init, signal: abort.signal });
       const text = await response.text();
+      if (response.headers.get('content-type')?.startsWith('text/csv')) return [response.status, text];
       return [response.status, text ? JSON.parse(text) : undefined];
     } catch {
       throw noAnswer();

@@ -33,7 +33,11 @@ import { unclosedDays } from './unclosed-days';
 
 const NOT_A_DATE = 'expected a real date from the year 2000 on, as YYYY-MM-DD';
 const date = z.string(NOT_A_DATE).refine((text) => dateField.safeParse(text).success, NOT_A_DATE);
-const dateOrInstant = z.union([dateField, instantField], `${NOT_A_DATE}, or an ISO 8601 time`);
+const dateOrInstant = z.string().transform((text, context) => {
+  const read = dateField.or(instantField).safeParse(text);
+  if (!read.success) context.addIssue(`${NOT_A_DATE}, or an ISO 8601 time`);
+  return read.data ?? z.NEVER;
+});
 
 /** A filter that is left empty, as in `?actor=`, is no filter. */
 function optional<T extends z.ZodType>(schema: T) {

@@ -9,9 +9,6 @@ export const overview = {
     message: 'The Overview image goes to your photo library, which needs your permission.',
     open: 'Open Settings',
   },
-  rooms: '{{occupied}} of {{all}} rooms',
-  duty: '{{inRoom}} in room · {{waiting}} waiting · {{off}} off',
-  status: { empty: 'Empty', occupied: 'Occupied', cleaning: 'Cleaning' },
+  duty: '{{inRoom}} in room · {{waiting}} waiting',
   minutes: '{{count}}m',
-  noRooms: 'No rooms yet',
 };

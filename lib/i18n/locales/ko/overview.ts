@@ -12,9 +12,6 @@ export const overview: Translation<typeof english> = {
     message: '현황 이미지를 사진 보관함에 저장하려면 권한이 필요합니다.',
     open: '설정 열기',
   },
-  rooms: '룸 {{all}}개 중 {{occupied}}개 사용',
-  duty: '룸 {{inRoom}} · 대기 {{waiting}} · 퇴근 {{off}}',
-  status: { empty: '빈 룸', occupied: '사용 중', cleaning: '청소 중' },
+  duty: '룸 {{inRoom}} · 대기 {{waiting}}',
   minutes: '{{count}}분',
-  noRooms: '아직 룸이 없습니다',
 };
