@@ -1,13 +1,13 @@
 import { createClock, TONIGHT, type SettableClock } from '@sro/server/sample/clock';
 import { createSampleStore, type SampleOptions, type SampleStore } from '@sro/server/sample/index';
 import type { Account } from '@sro/server/sample/members';
-import { startTestServer, type TestServer } from '@sro/server/testing/index';
+import { signUp, startTestServer, type TestServer } from '@sro/server/testing/index';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { launchBrowser } from './browser';
 import { createDevice, type Device, type DeviceOptions } from './device';
-import { signIn } from './sign-in';
-import { createAccount, createStore, type StoreOptions, type TestStore } from './store';
+import { openSignedIn } from './sign-in';
+import { createStore, type StoreOptions, type TestStore } from './store';
 
 export interface OpenOptions extends DeviceOptions {
   path?: string;
@@ -23,7 +23,7 @@ export interface App {
   /** A busy night, with no past days unless `days` is given. Make it before opening any device. */
   createSampleStore(options?: SampleOptions): Promise<SampleStore>;
   createAccount(displayName?: string): Promise<Account>;
-  /** A new device that shows `path`, signed in as someone or, with null, as nobody. */
+  /** A new device that shows `path`, signed in as someone and connected or, with null, signed out. */
   open(person: Account | null, options?: OpenOptions): Promise<Device>;
   closeDevices(): Promise<void>;
   close(): Promise<void>;
@@ -50,7 +50,7 @@ export async function startApp(settings: Parameters<typeof startTestServer>[0] =
     devices,
     closeDevices,
     createStore: (options) => createStore(host, options),
-    createAccount: (displayName) => createAccount(server.url, displayName),
+    createAccount: (displayName) => signUp(server, displayName),
 
     createSampleStore(options) {
       const usernameSuffix = sampleStores++ === 0 ? '' : `.${sampleStores}`;
@@ -62,11 +62,7 @@ export async function startApp(settings: Parameters<typeof startTestServer>[0] =
         throw new Error('Run npm run build:web first.');
       const device = await createDevice(browser, server.url, options);
       devices.push(device);
-      if (person) {
-        await device.page.goto('/');
-        await signIn(device.page, person);
-      }
-      if (!person || path !== '/') await device.page.goto(path);
+      await (person ? openSignedIn(device, server, person, path) : device.page.goto(path));
       return device;
     },
 

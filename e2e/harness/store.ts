@@ -1,14 +1,7 @@
 import { intent, type Delta, type Role, type Row, type TableName, type Terms } from '@sro/domain';
 import type { SampleHost } from '@sro/server/sample/index';
-import {
-  admit,
-  openStore,
-  register,
-  type Account,
-  type Invitation,
-  type Member,
-} from '@sro/server/sample/members';
-import { ok } from '@sro/server/testing/index';
+import type { Invitation } from '@sro/server/sample/members';
+import { ok, setUpStore, type Member } from '@sro/server/testing/index';
 import { randomUUID } from 'node:crypto';
 
 const USUAL_RATE: Terms = { blockMinutes: 30, pricePerBlock: 50_000, graceMinutes: 5, minimumBlocks: 1 };
@@ -44,15 +37,6 @@ export interface TestStore {
   rows<T extends TableName>(table: T, reader?: Member): Promise<Row<T>[]>;
 }
 
-/** A new account that belongs to no store. */
-export function createAccount(url: string, displayName = 'Newcomer'): Promise<Account> {
-  return register(url, {
-    username: `user${randomUUID().slice(0, 8)}`,
-    password: 'test-password',
-    displayName,
-  });
-}
-
 function lookUpIn(ids: Map<string, string>): (name: number | string) => string {
   return (name) => {
     const id = ids.get(String(name));
@@ -66,8 +50,7 @@ export async function createStore(
   { url, setupCode, clock }: SampleHost,
   { name = 'Test Store', rooms = 6, teams = ['Team A', 'Team B'], rate = {} }: StoreOptions = {},
 ): Promise<TestStore> {
-  const settings = { name, timezone: 'Asia/Seoul', businessDayStartHour: 6, setupCode };
-  const owner = await openStore(await createAccount(url, 'Owner Seo'), settings);
+  const { owner, join } = await setUpStore({ url, config: { setupCode } }, name, 'Owner Seo');
   const roomIds = new Map(Array.from({ length: rooms }, (_, index) => [`${index + 1}`, randomUUID()]));
   const teamIds = new Map(teams.map((team) => [team, randomUUID()]));
   const [roomId, teamId, rateId] = [lookUpIn(roomIds), lookUpIn(teamIds), randomUUID()];
@@ -93,9 +76,9 @@ export async function createStore(
     clockIn,
 
     async addMember(role, { name: displayName = `Test ${role}`, team = teams[0], staffProfileId } = {}) {
-      const invitation: Invitation = { role, staffProfileId };
+      const invitation: Omit<Invitation, 'role'> = { staffProfileId };
       if (role === 'staff' && team && !staffProfileId) invitation.teamId = teamId(team);
-      const member = await admit(owner, await createAccount(url, displayName), invitation);
+      const member = await join(role, { ...invitation, name: displayName });
       if (role === 'team_lead' && team) {
         await owner.send(intent('teams', 'update', { id: teamId(team), leadMembershipId: member.id }));
       }

@@ -23,14 +23,14 @@ export function signUp({ url }: Pick<Host, 'url'>, displayName = 'Newcomer'): Pr
 }
 
 /** An empty store in Seoul whose day starts at 06:00, made through the API. */
-export async function setUpStore(host: Host, name = 'Test Store'): Promise<TestStore> {
+export async function setUpStore(host: Host, name = 'Test Store', ownerName = 'Owner'): Promise<TestStore> {
   const settings = {
     name,
     timezone: 'Asia/Seoul',
     businessDayStartHour: 6,
     setupCode: host.config.setupCode,
   };
-  const owner = await openStore(await signUp(host, 'Owner'), settings);
+  const owner = await openStore(await signUp(host, ownerName), settings);
   return {
     storeId: owner.storeId,
     owner,
