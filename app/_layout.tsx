@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RootStack } from '@/components/shell/root-stack';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { HeaderBanner } from '@/components/ui/header';
 import { RootLayer } from '@/components/ui/top-layer';
@@ -20,22 +20,14 @@ export default function RootLayout(): ReactNode {
   const [prepared, setPrepared] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() => {
-      setPrepared(true);
-      SplashScreen.hide();
-    });
+    void Promise.allSettled([loadFonts(), restoreLanguage()]).then(() => setPrepared(true));
   }, []);
 
-  if (!prepared) return null;
   return (
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="dark" />
       <AppProvider>
-        <HeaderBanner value={<SyncBanner />}>
-          <Stack
-            screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle: styles.page }}
-          />
-        </HeaderBanner>
+        <HeaderBanner value={<SyncBanner />}>{prepared && <RootStack />}</HeaderBanner>
         <RootLayer />
       </AppProvider>
     </GestureHandlerRootView>

@@ -46,3 +46,11 @@ export function useZodForm<Input extends FieldValues, Output>(
   // react-hook-form changes one object in place, which the React Compiler would take for unchanged.
   return { ...form, watch: form.watch.bind(null) as typeof form.watch };
 }
+
+/** Only what was edited, so that a save leaves alone what another device has changed meanwhile. */
+export function changedFields<Values extends FieldValues>(
+  values: Values,
+  dirty: Partial<Record<keyof Values, unknown>>,
+): Partial<Values> {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => dirty[name])) as Partial<Values>;
+}

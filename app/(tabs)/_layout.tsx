@@ -1,9 +1,13 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/shell/tab-bar';
+import { TABS } from '@/components/shell/tabs';
 import { UnderTabBar } from '@/components/ui/screen';
+import { TABS_BY_ROLE } from '@/lib/account/access';
+import { useStore } from '@/lib/store';
 
 export default function TabsLayout(): ReactNode {
+  const allowed: readonly string[] = TABS_BY_ROLE[useStore().me.role];
   return (
     <UnderTabBar value>
       <Tabs
@@ -20,7 +24,13 @@ export default function TabsLayout(): ReactNode {
             onSelect={(name) => navigation.navigate(name)}
           />
         )}
-      />
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Protected key={name} guard={allowed.includes(name)}>
+            <Tabs.Screen name={name} />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
     </UnderTabBar>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Tap, Text } from '@/components/ui';
 import { useBottomMargin } from '@/components/ui/screen';
+import type { TabName } from '@/lib/account/access';
 import { useTranslation } from '@/lib/i18n';
 import { colors, radius, shadows, sizes, space } from '@/lib/theme';
-import { TABS, type TabName } from './tabs';
+import { TABS } from './tabs';
 
 interface TabBarProps {
   /** The routes that exist for this member. */

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/ui';
+import type { TabName } from '@/lib/account/access';
 
 export const TABS = [
   { name: 'board', label: 'board', icon: 'grid' },
@@ -8,6 +9,4 @@ export const TABS = [
   { name: 'my-settlement', label: 'mySettlement', icon: 'bar-chart-2' },
   { name: 'chat', label: 'chat', icon: 'message-circle' },
   { name: 'more', label: 'more', icon: 'menu' },
-] as const satisfies readonly { name: string; label: string; icon: IconName }[];
-
-export type TabName = (typeof TABS)[number]['name'];
+] as const satisfies readonly { name: TabName; label: string; icon: IconName }[];

@@ -45,6 +45,8 @@ export interface SessionVerbs {
   setServerUrl(url: string): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   signUp(details: Credentials & { displayName: string }): Promise<void>;
+  /** Sets a new password with a reset code, and signs in. */
+  resetPassword(details: Credentials & { code: string }): Promise<void>;
   /** Unsent changes stay on the device until the same account signs in again. */
   signOut(): Promise<void>;
   refresh(): Promise<void>;
@@ -209,6 +211,7 @@ export function createSession(deps: SessionDeps): Session {
   const verbs: SessionVerbs = {
     signIn: (credentials) => enter('/auth/login', credentials),
     signUp: (details) => enter('/auth/register', details),
+    resetPassword: (details) => enter('/auth/reset', details),
     signOut,
     refresh,
     async setServerUrl(typed) {

@@ -24,7 +24,6 @@ export const account = {
     hint: 'The address that the counter PC opens, such as https://store.example.com',
     unset: 'Not set. Tap to enter it.',
     invalid: 'Enter an address such as https://store.example.com',
-    unreachable: 'No store server answers at this address.',
   },
   join: {
     title: 'Join Store',
@@ -34,7 +33,6 @@ export const account = {
     signedInAs: 'Signed in as {{name}}',
     create: 'Create a store',
     createOnWeb: 'Opening a new store? Stores are created on the web.',
-    yourStores: 'Your stores',
   },
   create: {
     title: 'Create Store',
@@ -43,6 +41,16 @@ export const account = {
     setupCode: 'Set-up code',
     setupCodeHint: 'It is in the link that the server prints when it starts.',
     submit: 'Create store',
+  },
+  errors: {
+    wrong_credentials: 'The username or password is wrong.',
+    wrong_password: 'The current password is wrong.',
+    username_taken: 'That username is taken.',
+    wrong_setup_code: 'The set-up code is wrong. Use the link that the server printed.',
+    other_store: 'This account also belongs to another store, so it is reset on the server.',
+    already_linked: 'This person already has an account.',
+    too_many_requests: 'Too many tries. Wait a little and try again.',
+    unavailable: 'The server cannot save or read just now. Try again shortly.',
   },
   gate: { loading: 'Opening your store…', failed: 'The store could not be opened' },
   missing: { title: 'There is no such page', home: 'Go to the start' },

@@ -27,7 +27,6 @@ export const account: Translation<typeof english> = {
     hint: '카운터 PC에서 여는 주소입니다. 예: https://store.example.com',
     unset: '설정되지 않았습니다. 눌러서 입력하세요.',
     invalid: 'https://store.example.com 같은 주소를 입력하세요.',
-    unreachable: '이 주소에서 응답하는 매장 서버가 없습니다.',
   },
   join: {
     title: '매장 참여',
@@ -37,7 +36,6 @@ export const account: Translation<typeof english> = {
     signedInAs: '{{name}} 계정으로 로그인됨',
     create: '새 매장 만들기',
     createOnWeb: '새 매장은 웹에서 만들 수 있습니다.',
-    yourStores: '내 매장',
   },
   create: {
     title: '매장 만들기',
@@ -46,6 +44,16 @@ export const account: Translation<typeof english> = {
     setupCode: '설치 코드',
     setupCodeHint: '서버를 시작할 때 나오는 링크에 들어 있습니다.',
     submit: '매장 만들기',
+  },
+  errors: {
+    wrong_credentials: '아이디 또는 비밀번호가 맞지 않습니다.',
+    wrong_password: '현재 비밀번호가 맞지 않습니다.',
+    username_taken: '이미 사용 중인 아이디입니다.',
+    wrong_setup_code: '설치 코드가 맞지 않습니다. 서버가 출력한 링크를 사용하세요.',
+    other_store: '다른 매장에도 속한 계정이어서 서버에서 재설정해야 합니다.',
+    already_linked: '이미 계정이 연결된 직원입니다.',
+    too_many_requests: '시도가 너무 많습니다. 잠시 후 다시 시도하세요.',
+    unavailable: '지금은 서버를 사용할 수 없습니다. 잠시 후 다시 시도하세요.',
   },
   gate: { loading: '매장을 여는 중…', failed: '매장을 열지 못했습니다' },
   missing: { title: '없는 페이지입니다', home: '처음으로' },

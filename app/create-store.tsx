@@ -1,0 +1,1 @@
+export { CreateStore as default } from '@/components/account/create-store';

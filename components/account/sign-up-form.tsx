@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { MIN_PASSWORD, registerInput } from '@sro/domain';
+import { FormField } from '@/components/ui';
+import { useRequestForm } from '@/lib/account/use-request-form';
+import { useTranslation } from '@/lib/i18n';
+import { useSession } from '@/lib/session';
+import { INPUTS } from './inputs';
+import { SubmitButton } from './submit-button';
+
+export function SignUpForm(): ReactNode {
+  const { t } = useTranslation();
+  const { signUp } = useSession();
+  const request = useRequestForm(registerInput, {
+    defaults: { displayName: '', username: '', password: '' },
+    send: signUp,
+    blame: { username_taken: 'username' },
+  });
+  const { control, form, submit } = request;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmit={() => form.setFocus('username')}
+      />
+      <FormField
+        {...INPUTS.username}
+        control={control}
+        name="username"
+        label={t('account.username')}
+        enterKeyHint="next"
+        onSubmit={() => form.setFocus('password')}
+      />
+      <FormField
+        {...INPUTS.newPassword}
+        control={control}
+        name="password"
+        label={t('account.password')}
+        hint={t('account.passwordHint', { count: MIN_PASSWORD })}
+        enterKeyHint="go"
+        onSubmit={submit}
+      />
+      <SubmitButton label={t('account.signUp.submit')} request={request} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { Redirect, Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { admission, AUDIENCES } from '@/lib/account/access';
+import { useStanding } from '@/lib/account/use-standing';
+import { colors } from '@/lib/theme';
+import { StoreGate } from './store-gate';
+
+function Admit({ route, children }: { route: string; children: ReactNode }) {
+  const verdict = admission(route, useStanding());
+  if (verdict === 'open') return children;
+  if (verdict === 'wait') return <StoreGate />;
+  // The stack itself drops a listed screen that has closed.
+  return route in AUDIENCES ? null : <Redirect href="/" />;
+}
+
+export function RootStack(): ReactNode {
+  const standing = useStanding();
+  const starting = standing.status === 'loading';
+
+  useEffect(() => {
+    if (!starting) SplashScreen.hide();
+  }, [starting]);
+
+  if (starting) return null;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle: styles.page }}
+      screenLayout={({ route, children }) => <Admit route={route.name}>{children}</Admit>}
+    >
+      {Object.keys(AUDIENCES).map((name) => (
+        <Stack.Protected key={name} guard={admission(name, standing) !== 'closed'}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.page },
+});
