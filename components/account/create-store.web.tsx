@@ -41,7 +41,7 @@ function StoreDetails({ linkCode }: { linkCode: string }) {
   const request = useRequestForm(createStoreInput, {
     defaults: {
       name: '',
-      timezone: defaultTimeZone(getCalendars()[0].timeZone),
+      timezone: defaultTimeZone(getCalendars()[0]?.timeZone),
       businessDayStartHour: USUAL_START_HOUR,
       setupCode: linkCode,
     },
