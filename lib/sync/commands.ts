@@ -36,8 +36,8 @@ export interface SubmitOptions {
 export interface Commands {
   /** Checks the intents together, stores them and shows them: all of them, or none. */
   submit(intents: readonly Intent[], options?: SubmitOptions): Promise<ActResult>;
-  /** Sends refused, lost or flagged ops again, as they were tapped. */
-  retry(clientIds: string[]): Promise<ActResult>;
+  /** Sends refused, lost or flagged ops again as they were tapped. `rewrite` may change or drop a refused one. */
+  retry(clientIds: string[], rewrite?: (record: OpRecord) => OpRecord | null): Promise<ActResult>;
   discard(clientIds: string[]): Promise<DiscardResult>;
 }
 
@@ -142,11 +142,13 @@ export function createCommands({ transport, timers, newId }: EngineDeps, host: C
       return inTurn(() => enqueue(ops, at, options));
     },
 
-    retry: (clientIds) =>
+    retry: (clientIds, rewrite = (record) => record) =>
       inTurn(async () => {
         const failed = held(clientIds).filter(({ state }) => state === 'refused' || state === 'lost');
         const seq = nextSeq();
-        const renewed = failed.map((record, index) => again(record, seq + index));
+        const renewed = failed
+          .flatMap((record) => rewrite(record) ?? [])
+          .map((record, index) => again(record, seq + index));
         host.update(renewed.filter(({ clientId }) => outbox.get(clientId)?.state === 'lost'));
         const result = await store(
           renewed.filter(({ clientId }) => !outbox.get(clientId)),

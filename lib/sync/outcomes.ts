@@ -47,9 +47,10 @@ export function auditAccepted(outbox: Outbox, delta: Delta, known: string): OpRe
   const expired: string[] = [];
   for (const record of outbox.all()) {
     const { state, clientId, updatedAt = '' } = record;
-    if (state !== 'accepted' || carried.has(clientId)) continue;
+    if (state !== 'accepted') continue;
     if (updatedAt < expiry) expired.push(clientId);
-    else if (updatedAt > from && updatedAt <= to) lost.push(advance(record, { state: 'lost' }));
+    else if (updatedAt > from && updatedAt <= to && !carried.has(clientId))
+      lost.push(advance(record, { state: 'lost' }));
   }
   outbox.update(lost, expired);
   return lost;

@@ -19,7 +19,7 @@ const recordSchema = opEnvelopeSchema.extend({
   updatedAt: z.string().optional(),
   refusal: z.custom<Refusal>().optional(),
   /** The names that the screen showed, for describing the op once its rows are gone. */
-  subject: z.object({ name: z.string(), room: z.string(), toRoom: z.string() }).partial(),
+  subject: z.object({ name: z.string(), room: z.string(), toRoom: z.string(), date: z.string() }).partial(),
   /** What the uploader needs to find the op's file. */
   attachment: z.record(z.string(), z.unknown()).optional(),
   uploaded: z.boolean().optional(),

@@ -43,7 +43,7 @@ export function createTestDevice(
     const [status, answer] = server.answer(path, query, JSON.parse(String(body ?? '{}')), token);
     const text = JSON.stringify(answer);
     await Promise.race([link.beforeAnswer(path), aborted]);
-    return { status, text: async () => text };
+    return { status, headers: new Map([['content-type', 'application/json']]), text: async () => text };
   }) as typeof fetch;
 
   function deliver(arrive: () => void) {

@@ -11,7 +11,7 @@ import { at, filesUnder, root } from './paths.mjs';
 import { writeServiceWorker } from './service-worker.mjs';
 
 const SOURCES = ['app', 'assets', 'components', 'domain/src', 'lib', 'public', 'scripts/lib'];
-const SETTINGS = ['app.config.ts', 'babel.config.js', 'metro.config.js', 'tsconfig.json'];
+const SETTINGS = ['app.config.ts', 'babel.config.js', 'entry.ts', 'metro.config.js', 'tsconfig.json'];
 const COMPRESSIBLE = /\.(css|html|ico|js|json|otf|svg|ttf)$/;
 const STAMP = '.build';
 
