@@ -44,7 +44,7 @@ export function createTestDevice(
     const text = JSON.stringify(answer);
     await Promise.race([link.beforeAnswer(path), aborted]);
     return { status, headers: new Map([['content-type', 'application/json']]), text: async () => text };
-  }) as typeof fetch;
+  }) as unknown as typeof fetch;
 
   function deliver(arrive: () => void) {
     if (link.network !== 'up') return;
