@@ -40,40 +40,44 @@ export interface View extends Pick<ShownRows, 'rows' | 'read'> {
 }
 
 interface Played {
-  clientId: string;
-  payload: OpRecord['payload'];
+  record: OpRecord;
   written: RowRef[];
-  keys: string[];
 }
 
 export function createView(replica: Replica, userId: string): View {
   const shown = createShownRows();
+  const pendingKeys = new Set<string>();
   let layer = new RowSet(replica.rows);
   let played: Played[] = [];
-  let pendingKeys = new Set<string>();
+
+  function mark({ record, written }: Played): void {
+    if (record.state !== 'pending') return;
+    pendingKeys.add(rowKey(record.table, String(record.payload.id)));
+    for (const { table, id } of written) pendingKeys.add(rowKey(table, id));
+  }
 
   function refresh(ops: readonly OpRecord[]): void {
     let touched = replica.takeTouched();
-    const stillLeads = ({ clientId, payload }: Played, index: number): boolean =>
-      ops[index]?.clientId === clientId && ops[index].payload === payload;
-    if (touched.length > 0 || !played.every(stillLeads)) {
+    if (touched.length > 0 || played.some(({ record }, index) => record.payload !== ops[index]?.payload)) {
       touched = touched.concat(played.flatMap(({ written }) => written));
       layer = new RowSet(replica.rows);
       played = [];
+      pendingKeys.clear();
+    } else if (played.some(({ record }, index) => record !== ops[index])) {
+      played = played.map(({ record, written }, index) => ({ record: ops[index] ?? record, written }));
+      pendingKeys.clear();
+      played.forEach(mark);
     }
 
     const actor = memberOf(replica.rows, userId);
     for (const record of ops.slice(played.length)) {
-      const { clientId, table, payload } = record;
       const result = actor && play(layer, record, actor);
-      const written = result?.ok ? result.changes : [];
-      const keys = [rowKey(table, String(payload.id)), ...written.map((row) => rowKey(row.table, row.id))];
-      played.push({ clientId, payload, written, keys });
-      touched.push(...written);
+      const step = { record, written: result?.ok ? result.changes : [] };
+      played.push(step);
+      mark(step);
+      touched.push(...step.written);
     }
-
     for (const { table, id } of touched) shown.put(table, id, layer.peek(table, id));
-    pendingKeys = new Set(played.flatMap(({ keys }, index) => (ops[index]?.state === 'pending' ? keys : [])));
   }
 
   return {
