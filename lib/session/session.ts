@@ -3,7 +3,7 @@ import type { Me, SignedIn } from '@sro/domain';
 import { createApi, type Api, type Denial } from '@/lib/api';
 import { observable, type Observable } from '@/lib/observable';
 import { createEngine, type Engine, type EngineDeps, type Transport } from '@/lib/sync';
-import { removeCaches, withRoom } from '@/lib/sync/disk';
+import { createDisk, removeCaches, withRoom } from '@/lib/sync/disk';
 import {
   accountOf,
   readAccount,
@@ -139,7 +139,7 @@ export function createSession(deps: SessionDeps): Session {
     publish();
   }
 
-  async function adopt(next: Account, forget: boolean): Promise<void> {
+  async function adopt(next: Account, forget = false): Promise<void> {
     [account, failed] = [next, false];
     settle(forget);
     // Without this copy the app only needs a network for its next start.
@@ -168,8 +168,10 @@ export function createSession(deps: SessionDeps): Session {
     const mine = token;
     const me = await apiFor(null).get<Me>('/me');
     if (mine !== token) return;
-    const next = accountOf(me, account?.storeId);
-    await adopt(next, next.storeId !== account?.storeId);
+    const left = account?.memberships.filter(({ id }) => !me.memberships.some((kept) => kept.id === id));
+    await adopt(accountOf(me, account?.storeId));
+    for (const { userId, storeId } of left ?? [])
+      await createDisk(storage, { serverUrl, userId, storeId }).removeCache();
   }
 
   function refreshQuietly(): void {
@@ -225,7 +227,7 @@ export function createSession(deps: SessionDeps): Session {
     async selectStore(storeId) {
       if (!account?.memberships.some((member) => member.storeId === storeId)) await refresh();
       await running?.engine.save();
-      if (account) await adopt(accountOf(account, storeId), false);
+      if (account) await adopt(accountOf(account, storeId));
     },
     retry() {
       if (!failed) return running?.engine.wake();

@@ -96,7 +96,7 @@ export function createEngine(deps: EngineDeps): Engine {
     onStatus: publish,
     onNotice: (notice) => emit({ type: 'notify', notice }),
     onReached() {
-      replica.renewHistory();
+      replica.renew();
       publish();
       void drain();
     },

@@ -23,8 +23,8 @@ export interface Replica {
   snapshot(): Snapshot | null;
   apply(delta: Pick<Delta, 'from' | 'updatedAt' | 'scope' | 'changes' | 'history'>): void;
   holdHistory(changes: Change[]): void;
-  /** Empties the history layer, and has what is on screen fetched again. */
-  renewHistory(): void;
+  /** Empties the history layer, and has every server answer that is on screen fetched again. */
+  renew(): void;
   /** The rows that may have changed since this was last asked. */
   takeTouched(): RowRef[];
 }
@@ -70,7 +70,10 @@ export function createReplica(client: QueryClient): Replica {
   return {
     rows,
     holdHistory,
-    renewHistory,
+    renew() {
+      renewHistory();
+      void client.invalidateQueries({ predicate: isAnswer }, { cancelRefetch: false });
+    },
     position() {
       const held = state();
       return held ? { updatedAt: held.updatedAt, scope: held.scope } : null;
