@@ -84,3 +84,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // A first render compiles much of React Native, which is slow on a busy machine.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// On Android the picker looks up its native dialogs as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { ACTION_LIST, digestOf, intent, settle } from '@sro/domain';
 import { i18n } from '../i18n';
-import { at, newId, pass, passMinutes, setUpNight, useVirtualNight } from '../testing/night';
+import { at, newId, pass, passMinutes, setUpNight, withVirtualNight } from '../testing/night';
 import { describeOp } from './describe';
 import { fixesOf, sendTo } from './fixes';
 import { clientIdsOf, reviewItems } from './items';
 import { recordingOf } from './late-work';
 import { timesSchema } from './times-form';
 
-useVirtualNight();
+withVirtualNight();
 
 const stay = (action, id, fields = {}) => intent('assignments', action, { id, ...fields });
 const party = (action, id, fields = {}) => intent('room_sessions', action, { id, ...fields });

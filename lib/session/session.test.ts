@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { intent } from '@sro/domain';
-import { launch, newId, pass, setUpNight, useVirtualNight } from '../testing/night';
+import { launch, newId, pass, setUpNight, withVirtualNight } from '../testing/night';
 import { createStandInServer, PASSWORD } from '../testing/stand-in-server';
 import { createTestDevice } from '../testing/test-device';
 
-useVirtualNight();
+withVirtualNight();
 
 const statusOf = (session) => session.state.get().status;
 const stored = (device) => [...device.storage.items.values()].join();

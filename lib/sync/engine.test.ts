@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { billOf, HOUR, intent, MINUTE, openStayOf } from '@sro/domain';
-import { at, launch, newId, pass, passMinutes, setUpNight, useVirtualNight } from '../testing/night';
+import { at, launch, newId, pass, passMinutes, setUpNight, withVirtualNight } from '../testing/night';
 
-useVirtualNight();
+withVirtualNight();
 
 const checkOut = (id) => intent('assignments', 'check_out', { id });
 const addTeam = (name) => intent('teams', 'create', { id: newId(), name });

@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import { billOf, intent } from '@sro/domain';
 import { noAnswer } from '../api';
 import { createMemoryStorage } from '../testing/memory-storage';
-import { at, launch, newId, pass, setUpNight, useVirtualNight } from '../testing/night';
+import { at, launch, newId, pass, setUpNight, withVirtualNight } from '../testing/night';
 import { createEngine, noOtherTabs, systemTimers } from '.';
 
-useVirtualNight();
+withVirtualNight();
 
 const addTeam = (name) => intent('teams', 'create', { id: newId(), name });
 const keysOf = (storage, prefix) => [...storage.items.keys()].filter((key) => key.startsWith(prefix));

@@ -15,7 +15,7 @@ export const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
 export const passMinutes = (minutes: number) => pass(minutes * MINUTE);
 
 /** Each test starts at 22:00 in virtual time. */
-export function useVirtualNight() {
+export function withVirtualNight() {
   beforeEach(() => void vi.useFakeTimers({ now: new Date(at('22:00')) }));
   afterEach(() => void vi.clearAllTimers().useRealTimers());
 }
