@@ -13,18 +13,23 @@ export interface RosterRow {
 }
 
 export type RosterProblem =
-  { code: 'tooMany' } | { code: 'openQuote' | 'badName' | 'badTeam' | 'noName'; line: number };
+  { code: 'tooMany' | 'noNames' } | { code: 'openQuote' | 'badName' | 'badTeam' | 'noName'; line: number };
 
 export type Roster = { rows: RosterRow[]; problem: null } | { rows: []; problem: RosterProblem };
 
 const NAME_HEADING =
   /^((staff|full|display|nick|stage|employee|member)?names?|staff|employees?|members?|person|(직원)?(이름|성명|성함)|직원명?|닉네임|예명|활동명)$/;
 const TEAM_HEADING = /^((team|group)(name|s)?|(소속)?(팀|조)(명|이름)?|소속|그룹|부서)$/;
+const TITLE = /\b(roster|report|list|schedule|attendance|exported)\b|명단|명부|출근부|근무표|현황|목록/i;
 const TOTAL = /^((grand|sub)?totals?|sum|합계|총계|소계|총원|총인원)(\d+명?)?$/;
+const TEAM_WORD = /^(team|팀) |(?<=.)( team|팀)$/i;
+/** Lines that exports and chat apps put around a table. */
+const WRAPPING = /^(```.*|sep=.|# .*)$/gm;
 /** Row numbers, phone numbers, dates and rules: whatever has no letter in it. */
 const NO_LETTER = /^[\d\s\-+.,:;/()#=_*~]*$/;
 /** How far down a heading is looked for, below a title. */
 const HEADING_ROWS = 8;
+const MOST_COLUMNS = 50;
 
 const keyOf = (cell: string): string => compact(cell).replace(/\(.*\)|[-_:*.]/g, '');
 
@@ -43,71 +48,87 @@ interface Columns {
   team: number;
 }
 
+type Test = (cell: string) => boolean;
+
+/** The mark that divides the most lines. A tab beside a comma is only spacing. */
 function delimiterOf(text: string): string {
-  if (/\S *\t|\t.*\t/.test(text.replace(/\t+ *$/gm, '')) && !/[,;] *\t|\t *[,;]/.test(text)) return '\t';
-  const count = (mark: string): number => text.replace(/"[^"]*"/g, '').split(mark).length;
-  return [',', ';', '|'].reduce((best, mark) => (count(mark) > count(best) ? mark : best));
+  const lines = text
+    .replace(/"[^"]*"/g, 'x')
+    .split('\n')
+    .map((line) => line.trim().replace(/\t,|,\t/g, ','));
+  const count = (mark: string): number => lines.filter((line) => line.includes(mark)).length;
+  return ['\t', ',', ';', '|'].reduce((best, mark) => (count(mark) > count(best) ? mark : best));
 }
 
-function headingOf({ cells }: Line): Columns | null {
-  const name = cells.findIndex((cell) => NAME_HEADING.test(keyOf(cell)));
-  return name < 0 ? null : { name, team: cells.findIndex((cell) => TEAM_HEADING.test(keyOf(cell))) };
+function headingOf({ cells }: Line): Columns {
+  const find = (heading: RegExp): number => cells.findIndex((cell) => heading.test(keyOf(cell)));
+  return { name: find(NAME_HEADING), team: find(TEAM_HEADING) };
 }
 
 /** Without a heading: the first column of words holds names and the next teams, unless teams come first. */
-function guessColumns(lines: Line[], isTeam: (cell: string) => boolean): Columns {
-  const widest = lines.reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  const filled = (column: number): string[] => lines.map(({ cells }) => cells[column] ?? '').filter(Boolean);
-  const share = (column: number, test: (cell: string) => boolean): number =>
-    filled(column).filter(test).length / Math.max(1, filled(column).length);
-  const columns = Array.from({ length: Math.min(widest, 50) }, (_, column) => column);
-  const name = columns.find((column) => share(column, (cell) => !NO_LETTER.test(cell)) > 0.5) ?? 0;
+function guessColumns(lines: Line[], isTeam: Test): Columns {
+  function share(column: number, test: Test): number {
+    const filled = lines.map(({ cells }) => cells[column] ?? '').filter(Boolean);
+    return filled.filter(test).length / Math.max(1, filled.length);
+  }
+  const isWord: Test = (cell) => !NO_LETTER.test(cell);
+  const columns = Array.from({ length: MOST_COLUMNS }, (_, column) => column);
+  const name = columns.find((column) => share(column, isWord) > 0.5) ?? 0;
   const team = columns.find(
-    (column) => column > name && share(column, (cell) => !NO_LETTER.test(cell) || /^\d\d?$/.test(cell)) > 0.5,
+    (column) => column > name && share(column, (cell) => isWord(cell) || isTeam(cell)) > 0.5,
   );
   if (team === undefined) return { name, team: -1 };
   return share(name, isTeam) > share(team, isTeam) ? { name: team, team: name } : { name, team };
+}
+
+/** The lines that hold people, without the title and heading above them, and which column holds what. */
+function tableOf(lines: Line[], isTeam: Test): { body: Line[]; columns: Columns } {
+  const top = lines.slice(0, HEADING_ROWS).map((line) => ({ line: line.line, ...headingOf(line) }));
+  const heading = top.find(({ name, team }) => name >= 0 && team >= 0) ?? top.find(({ name }) => name >= 0);
+  if (heading) return { body: lines.filter(({ line }) => line > heading.line), columns: heading };
+
+  const isTitle = (line: Line): boolean =>
+    headingOf(line).team >= 0 || TITLE.test(line.cells.find(Boolean) ?? '');
+  const first = lines.findIndex((line) => !isTitle(line));
+  const body = first < 0 ? [] : lines.slice(first);
+  const words = body[0]?.cells.filter((cell) => !NO_LETTER.test(cell)) ?? [];
+  if (body.length === 1 && words.length > 2 && !words.some(isTeam)) {
+    // One line of three or more is a list of names.
+    return {
+      body: words.map((word) => ({ line: body[0]?.line ?? 1, cells: [word] })),
+      columns: { name: 0, team: -1 },
+    };
+  }
+  return { body, columns: guessColumns(body, isTeam) };
 }
 
 /** Names and teams from rows pasted out of a spreadsheet or typed with commas. */
 export function readRoster(pasted: string, teamNames: readonly string[]): Roster {
   const refused = (problem: RosterProblem): Roster => ({ rows: [], problem });
   if (pasted.length > LONGEST_PASTE) return refused({ code: 'tooMany' });
-  const text = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(/[，、]/g, ',');
-  const delimiter = delimiterOf(text);
-  const unpadded = text.replace(/(^|[\t,;|])[ \u00a0]+"/gm, '$1"');
-  const { data, errors } = Papa.parse<string[]>(unpadded, { delimiter, newline: '\n' });
+  const text = pasted
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[，、]/g, ',')
+    .replace(WRAPPING, '')
+    .replace(/(^|[\t,;|])[ \u00a0]+"/gm, '$1"');
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: delimiterOf(text), newline: '\n' });
   const [quoteError] = errors;
   if (quoteError) return refused({ code: 'openQuote', line: (quoteError.row ?? 0) + 1 });
 
-  const known = new Set(teamNames.map(teamKeyOf));
-  const isTeam = (cell: string): boolean => known.has(teamKeyOf(cell)) || teamKeyOf(cell) !== compact(cell);
-  let lines = data
-    .map((cells, index) => ({ line: index + 1, cells: cells.map(cleanLine) }))
+  const lines = data
+    .map((cells, index) => ({ line: index + 1, cells: cells.slice(0, MOST_COLUMNS).map(cleanLine) }))
     .filter(({ cells }) => cells.some((cell) => /[^\s\-=_|:]/.test(cell)));
-
-  const top = lines.slice(0, HEADING_ROWS);
-  const headed = top.find((line) => (headingOf(line)?.team ?? -1) >= 0) ?? top.find(headingOf);
-  const [only] = lines;
-  if (headed) {
-    lines = lines.filter((line) => line.line > headed.line);
-  } else if (
-    lines.length === 1 &&
-    only &&
-    only.cells.filter(Boolean).length > 2 &&
-    !only.cells.some(isTeam)
-  ) {
-    // One line of three or more is a list of names.
-    lines = only.cells.filter((cell) => !NO_LETTER.test(cell)).map((cell) => ({ ...only, cells: [cell] }));
-  }
-  const columns = (headed && headingOf(headed)) ?? guessColumns(lines, isTeam);
+  if (lines.length > 2 * MOST_NAMES) return refused({ code: 'tooMany' });
+  const known = new Set(teamNames.map(teamKeyOf));
+  const isTeam: Test = (cell) => known.has(teamKeyOf(cell)) || TEAM_WORD.test(cell);
+  const { body, columns } = tableOf(lines, isTeam);
 
   const rows: RosterRow[] = [];
-  for (const { line, cells } of lines) {
+  let section = '';
+  for (const { line, cells } of body) {
     const name = cells[columns.name] ?? '';
-    const team = (cells[columns.team] ?? '').replace(/^(-+|n\/a|none|no team|(팀 ?)?없음)$/i, '');
-    const first = cells.find(Boolean) ?? '';
-    if (TOTAL.test(keyOf(first)) || (headed && NAME_HEADING.test(keyOf(name)))) continue;
+    const team = (cells[columns.team] ?? section).replace(/^(-+|n\/a|none|no team|(팀 ?)?없음)$/i, '');
+    if (TOTAL.test(keyOf(cells.find(Boolean) ?? '')) || NAME_HEADING.test(keyOf(name))) continue;
     if (name === '') {
       // A numbered row left blank is empty, but a word in the wrong column may be somebody's name.
       if (cells.every((cell) => NO_LETTER.test(cell) || isTeam(cell))) continue;
@@ -115,7 +136,9 @@ export function readRoster(pasted: string, teamNames: readonly string[]): Roster
     }
     if (!nameField.safeParse(name).success) return refused({ code: 'badName', line });
     if (team !== '' && !nameField.safeParse(team).success) return refused({ code: 'badTeam', line });
-    if (rows.push({ line, name, team }) > MOST_NAMES) return refused({ code: 'tooMany' });
+    // In a single column, a team's name heads the people below it.
+    if (columns.team < 0 && (TEAM_WORD.test(name) || teamNames.includes(name))) section = name;
+    else if (rows.push({ line, name, team }) > MOST_NAMES) return refused({ code: 'tooMany' });
   }
-  return { rows, problem: null };
+  return rows.length === 0 && pasted.trim() !== '' ? refused({ code: 'noNames' }) : { rows, problem: null };
 }

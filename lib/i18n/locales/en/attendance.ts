@@ -115,6 +115,7 @@ export const attendance = {
     defaultTeam: 'Team for rows without one',
     newTeams: 'Will also be made: {{names}}',
     summary: '{{fresh}} to add, {{skipped}} skipped',
+    leaveOut: 'Leave out {{name}}',
     repeat: 'repeat',
     exists: 'already here',
     showAll: 'Show all {{count}} rows',
@@ -124,6 +125,7 @@ export const attendance = {
     added_other: '{{count}} names added',
     problems: {
       tooMany: 'Paste at most {{limit}} names at a time.',
+      noNames: 'There are no names in this yet.',
       openQuote: 'Row {{line}} has a quotation mark that is not closed.',
       badName: 'The name in row {{line}} is over 40 characters or cannot be stored.',
       badTeam: 'The team in row {{line}} is over 40 characters or cannot be stored.',

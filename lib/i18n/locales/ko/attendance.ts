@@ -117,6 +117,7 @@ export const attendance: Translation<typeof english> = {
     defaultTeam: '팀이 없는 줄의 팀',
     newTeams: '함께 만들어질 팀: {{names}}',
     summary: '추가 {{fresh}}명, 제외 {{skipped}}명',
+    leaveOut: '{{name}} 제외',
     repeat: '중복',
     exists: '이미 등록됨',
     showAll: '{{count}}줄 모두 보기',
@@ -124,6 +125,7 @@ export const attendance: Translation<typeof english> = {
     added_other: '{{count}}명을 추가했습니다',
     problems: {
       tooMany: '한 번에 {{limit}}명까지 붙여 넣을 수 있습니다.',
+      noNames: '아직 이름이 없습니다.',
       openQuote: '{{line}}번째 줄의 따옴표가 닫히지 않았습니다.',
       badName: '{{line}}번째 줄의 이름이 40자를 넘거나 저장할 수 없습니다.',
       badTeam: '{{line}}번째 줄의 팀 이름이 40자를 넘거나 저장할 수 없습니다.',
