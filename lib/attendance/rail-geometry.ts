@@ -33,7 +33,9 @@ const USUAL_TAG = 76;
 const WIDEST_TAG = 104;
 /** When nothing fits, the board scrolls, and its tags need not be the smallest. */
 const SCROLLING_TAG = 68;
-const DEEPEST_SHELF = 8;
+const MOST_ABREAST = 6;
+/** A long scroll is easier to follow with a team to a line. */
+const MOST_TO_PACK = 120;
 
 const rowPitchOf = (shape: TagShape): number => shape.height + ROW_GAP;
 const rowsFor = (people: number, perRow: number): number => Math.max(1, Math.ceil(people / perRow));
@@ -79,46 +81,48 @@ export function stackedLayout(teamSizes: readonly number[], width: number): Rail
   return { shape, rowPitch, cards, height: Math.max(0, y - CARD_GAP) };
 }
 
+/** Teams that stand side by side, and the number of rails in the deepest of them. */
 interface Shelf {
   teams: { people: number; width: number }[];
   rows: number;
 }
 
-/**
- * Teams in order, side by side where they fit with `depth` rails each. With a depth of 0 every team
- * has the whole width.
- */
-function shelve(teamSizes: readonly number[], width: number, shape: TagShape, depth: number): Shelf[] {
-  const frame = sideHead(shape) + 2 * PADDING;
-  const groups: Shelf['teams'][] = [];
-  let spare = 0;
-  for (const people of teamSizes) {
-    const tags = Math.max(2, Math.ceil(people / Math.max(1, depth)));
-    const need = depth === 0 ? width : Math.min(width, frame + railWidth(tags, shape));
-    if (need + CARD_GAP > spare) {
-      groups.push([]);
-      spare = width + CARD_GAP;
-    }
-    groups.at(-1)?.push({ people, width: need });
-    spare -= need + CARD_GAP;
-  }
-  return groups.map((group) => {
-    const room = width - (group.length - 1) * CARD_GAP;
-    const needed = group.reduce((sum, team) => sum + team.width, 0);
-    const even = group.every((team) => team.width <= room / group.length);
-    const teams = group.map(({ people, width: need }) => ({
-      people,
-      width: Math.floor(even ? room / group.length : need + (room - needed) / group.length),
-    }));
-    const rows = teams.map((team) => rowsFor(team.people, tagsAlong(team.width - frame, shape)));
-    return { teams, rows: Math.max(...rows) };
-  });
-}
-
 const shelfHeight = (rows: number, shape: TagShape): number =>
   rows * rowPitchOf(shape) - ROW_GAP + 2 * PADDING;
 const heightOf = (shelves: Shelf[], shape: TagShape): number =>
-  shelves.reduce((sum, { rows }) => sum + shelfHeight(rows, shape) + CARD_GAP, -CARD_GAP);
+  shelves.reduce((total, { rows }) => total + shelfHeight(rows, shape) + CARD_GAP, -CARD_GAP);
+const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
+
+/** The shallowest shelf that holds these teams, or null if they cannot stand side by side. */
+function shelfOf(teamSizes: readonly number[], width: number, shape: TagShape): Shelf | null {
+  const room = width - (teamSizes.length - 1) * CARD_GAP;
+  const needsAt = (rows: number): number[] =>
+    teamSizes.map(
+      (people) => sideHead(shape) + 2 * PADDING + railWidth(Math.max(1, Math.ceil(people / rows)), shape),
+    );
+  if (teamSizes.length > 1 && sum(needsAt(Infinity)) > room) return null;
+  let rows = rowsFor(sum(teamSizes), tagsAlong(room, shape));
+  while (sum(needsAt(rows)) > room && rows < Math.max(...teamSizes)) rows++;
+
+  const needs = needsAt(rows);
+  const even = room / needs.length;
+  const extra = (room - sum(needs)) / needs.length;
+  const widths = needs.map((need) => Math.floor(Math.max(...needs) <= even ? even : need + extra));
+  return { rows, teams: teamSizes.map((people, index) => ({ people, width: widths[index] ?? 0 })) };
+}
+
+/** The lowest way to break the teams, in order, into shelves of at most `abreast`. */
+function shelve(teamSizes: readonly number[], width: number, shape: TagShape, abreast: number): Shelf[] {
+  const lowest: Shelf[][] = [[]];
+  for (let end = 1; end <= teamSizes.length; end++) {
+    const ways = lowest.slice(-abreast).flatMap((before, index, starts) => {
+      const shelf = shelfOf(teamSizes.slice(end - starts.length + index, end), width, shape);
+      return shelf ? [[...before, shelf]] : [];
+    });
+    lowest.push(ways.reduce((best, way) => (heightOf(way, shape) <= heightOf(best, shape) ? way : best)));
+  }
+  return lowest.at(-1) ?? [];
+}
 
 function place(shelves: Shelf[], shape: TagShape, width: number, height: number): RailLayout {
   const rowPitch = rowPitchOf(shape);
@@ -150,26 +154,24 @@ function place(shelves: Shelf[], shape: TagShape, width: number, height: number)
 }
 
 /**
- * The counter's layout: the largest tags at which everyone fits the frame, with a team to a line where
- * that leaves the tags their usual size. It follows from team sizes alone, so it holds still all night.
+ * The counter's layout: the largest tags at which everyone fits the frame, with a team to a line unless
+ * that makes them much smaller. It follows from team sizes alone, so it holds still all night.
  */
 export function fittedLayout(teamSizes: readonly number[], width: number, height: number): RailLayout {
-  const arrangements = (shape: TagShape, deepest: number): Shelf[][] =>
-    Array.from({ length: deepest + 1 }, (_, depth) => shelve(teamSizes, width, shape, depth));
-
-  for (const [narrowest, deepest] of [
-    [USUAL_TAG, 0],
-    [NARROWEST_TAG, DEEPEST_SHELF],
-  ] as const) {
-    for (let tagWidth = WIDEST_TAG; tagWidth >= narrowest; tagWidth -= 2) {
+  function largest(abreast: number): RailLayout | null {
+    for (let tagWidth = WIDEST_TAG; tagWidth >= NARROWEST_TAG; tagWidth -= 2) {
       const shape = tagShape(tagWidth);
-      const fitting = arrangements(shape, deepest).find((shelves) => heightOf(shelves, shape) <= height);
-      if (fitting) return place(fitting, shape, width, height);
+      const shelves = shelve(teamSizes, width, shape, abreast);
+      if (heightOf(shelves, shape) <= height) return place(shelves, shape, width, height);
     }
+    return null;
+  }
+  const [inLines, packed] = [largest(1), largest(MOST_ABREAST)];
+  if (packed) {
+    const enough = Math.min(USUAL_TAG, packed.shape.width * 0.88);
+    return inLines && inLines.shape.width >= enough ? inLines : packed;
   }
   const shape = tagShape(SCROLLING_TAG);
-  const [shortest = []] = arrangements(shape, DEEPEST_SHELF).sort(
-    (a, b) => heightOf(a, shape) - heightOf(b, shape),
-  );
-  return place(shortest, shape, width, height);
+  const abreast = sum(teamSizes) <= MOST_TO_PACK ? MOST_ABREAST : 1;
+  return place(shelve(teamSizes, width, shape, abreast), shape, width, height);
 }

@@ -1,6 +1,6 @@
 import type { StaffProfile } from '@sro/domain';
 
-export const NARROWEST_TAG = 60;
+export const NARROWEST_TAG = 56;
 export const SMALLEST_TYPE = 11;
 
 /** One tag's measures. `y` runs from the top of its box, where the hook sits on the rail. */
