@@ -8,7 +8,11 @@ const app = useApp();
 const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
 const tab = (page, name) => page.getByTestId('tab-bar').getByRole('tab', { name });
-const tabNames = (page) => page.getByTestId('tab-bar').getByRole('tab').evaluateAll((tabs) => tabs.map((one) => one.ariaLabel));
+const tabNames = (page) =>
+  page
+    .getByTestId('tab-bar')
+    .getByRole('tab')
+    .evaluateAll((tabs) => tabs.map((one) => one.ariaLabel));
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const answer = (page, name) => button(page.getByTestId('dialog'), name).click();
 const invite = async (store, details) => (await ok(store.owner.api.post('/invites', details))).code;
@@ -43,6 +47,7 @@ test('an owner goes from the printed link to a board with rooms, all by the scre
   await expect(heading(page, '1 team')).toBeVisible();
   await enter(page, 'Team to add', 'team a');
   await expect(page.getByText('team a already exists.')).toBeVisible();
+  await field(page, 'Team to add').fill('Typed but not added');
   await button(page, 'Next').click();
 
   await button(page, 'Add a rate').click();
@@ -64,9 +69,14 @@ test('an owner goes from the printed link to a board with rooms, all by the scre
   await ok(newcomer.api.post('/invites/redeem', { code }));
   const { changes } = await ok(newcomer.api.get('/state'));
   const rows = (table) => changes.filter((change) => change.table === table).map((change) => change.row);
-  expect(rows('stores')).toMatchObject([{ name: 'Moonlight', timezone: 'Asia/Seoul', businessDayStartHour: 7 }]);
+  expect(rows('stores')).toMatchObject([
+    { name: 'Moonlight', timezone: 'Asia/Seoul', businessDayStartHour: 7 },
+  ]);
+  expect(rows('teams')).toHaveLength(2);
   expect(rows('rooms')).toHaveLength(13);
-  expect(rows('staff_profiles')).toMatchObject([{ displayName: 'Hana', teamId: rows('teams')[0].id }]);
+  expect(rows('staff_profiles')).toMatchObject([
+    { displayName: 'Hana', teamId: rows('teams').find(({ name }) => name === 'Team A').id },
+  ]);
 });
 
 test('a wrong set-up code is named, and keeps what was typed', async () => {
@@ -94,7 +104,10 @@ test('acceptance check 1: a new account joins with a staff invite, and gets My S
 });
 
 test('Join Store names each refusal, and a second store can be joined and switched to', async () => {
-  const [first, second] = [await app.createStore({ name: 'First' }), await app.createStore({ name: 'Second' })];
+  const [first, second] = [
+    await app.createStore({ name: 'First' }),
+    await app.createStore({ name: 'Second' }),
+  ];
   const lapsing = await invite(second, { role: 'staff', expiresAt: app.clock.minutesAgo(-1) });
   const member = await first.addMember('staff');
   app.clock.set(app.clock.minutesAgo(-2));
@@ -147,7 +160,15 @@ test('no screen opens by its address for someone whose role lacks it', async () 
   const store = await app.createStore();
   const { page } = await app.open(null, { path: '/settings/members', size: 'phone' });
   await signIn(page, await store.addMember('staff'));
-  for (const path of ['/board', '/queue', '/settlement', '/settings', '/settings/rates', '/audit-log', '/sign-in']) {
+  for (const path of [
+    '/board',
+    '/queue',
+    '/settlement',
+    '/settings',
+    '/settings/rates',
+    '/audit-log',
+    '/sign-in',
+  ]) {
     await page.goto(path);
     await expect(heading(page, 'My Shift')).toBeVisible();
   }
@@ -186,7 +207,9 @@ test('rooms, teams and rates are renamed, moved, revised and archived', async ()
   const teamB = async () => (await store.rows('teams')).find(({ name }) => name === 'Team B');
   await expect.poll(teamB, { timeout: 30_000 }).toMatchObject({ leadMembershipId: lead.id });
   const { rateTableId } = await teamB();
-  expect((await store.rows('rate_tables')).filter(({ active }) => active)).toMatchObject([{ id: rateTableId, pricePerBlock: 60_000 }]);
+  expect((await store.rows('rate_tables')).filter(({ active }) => active)).toMatchObject([
+    { id: rateTableId, pricePerBlock: 60_000 },
+  ]);
 });
 
 test('a password is changed, and only the new one signs in', async () => {
@@ -249,7 +272,11 @@ test('signing out with unsent work asks first', async () => {
 test('a Korean device starts in Korean, takes Hangul with one Enter, and keeps a chosen language', async () => {
   const store = await app.createStore();
   await store.owner.send(intent('stores', 'update', { id: store.id, name: '달빛 라운지' }));
-  const { page, context } = await app.open(store.owner, { size: 'phone', language: 'ko', path: '/settings/teams' });
+  const { page, context } = await app.open(store.owner, {
+    size: 'phone',
+    language: 'ko',
+    path: '/settings/teams',
+  });
   await field(page, '추가할 팀').pressSequentially('하나');
   const keyboard = await context.newCDPSession(page);
   await keyboard.send('Input.imeSetComposition', { text: '팀', selectionStart: 1, selectionEnd: 1 });

@@ -32,7 +32,7 @@ export const colors = {
   greyTint: '#EEF1F6',
   /** A well or pressed state on crimson or navy. */
   glaze: 'rgba(255, 255, 255, 0.16)',
-  veil: 'rgba(26, 35, 126, 0.4)',
+  veil: 'rgba(18, 24, 84, 0.58)',
 } as const;
 
 export type ColorName = keyof typeof colors;

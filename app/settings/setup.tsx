@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { AddLineHandle } from '@/components/settings/add-line';
 import { MembersEditor } from '@/components/settings/members-editor';
 import { RatesEditor } from '@/components/settings/rates-editor';
 import { RoomsEditor } from '@/components/settings/rooms-editor';
@@ -23,21 +24,27 @@ export default function SetupScreen(): ReactNode {
     people: members.length > 1,
   };
 
+  const addLine = useRef<AddLineHandle>(null);
+  const goTo = async (next: number) => {
+    if ((await addLine.current?.finish()) !== false) setIndex(next);
+  };
+
   const header = (
     <Header
       title={t('settings.setup.title', { name: store.name })}
       subtitle={t('settings.setup.step', { step: index + 1, count: STEPS.length })}
-      back={index > 0 && (() => setIndex(index - 1))}
+      back={index > 0 && (() => goTo(index - 1))}
     />
   );
+  const skipsRate = step === 'rate' && !done.rate;
   const footer =
     step === 'people' ? (
       <Button label={t('settings.setup.finish')} onPress={() => router.dismissTo('/board')} />
     ) : (
       <Button
-        variant={done[step] ? 'primary' : 'secondary'}
-        label={t(done[step] ? 'common.next' : 'settings.setup.skip')}
-        onPress={() => setIndex(index + 1)}
+        variant={skipsRate ? 'secondary' : 'primary'}
+        label={t(skipsRate ? 'settings.setup.skip' : 'common.next')}
+        onPress={() => goTo(index + 1)}
       />
     );
 
@@ -46,13 +53,13 @@ export default function SetupScreen(): ReactNode {
       <SetupSteps
         steps={STEPS.map((name) => ({ label: t(`settings.setup.steps.${name}`), done: done[name] }))}
         current={index}
-        onSelect={setIndex}
+        onSelect={goTo}
       />
       <Text variant="title" center role="heading" aria-level={2}>
         {t(`settings.setup.intros.${step}`)}
       </Text>
-      {step === 'rooms' && <RoomsEditor />}
-      {step === 'teams' && <TeamsEditor />}
+      {step === 'rooms' && <RoomsEditor ref={addLine} />}
+      {step === 'teams' && <TeamsEditor ref={addLine} />}
       {step === 'rate' && <RatesEditor />}
       {step === 'people' && <Notice tone="navy" text={t('settings.setup.peopleHint')} />}
       {step === 'people' && <MembersEditor />}

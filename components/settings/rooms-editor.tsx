@@ -8,14 +8,14 @@ import { MAX_ROOMS_AT_ONCE, readRoomLabels } from '@/lib/settings/room-labels';
 import { ORDER_STEP } from '@/lib/settings/room-order';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
-import { AddLine } from './add-line';
+import { AddLine, type Finishable } from './add-line';
 import { RoomSheet } from './room-sheet';
 
 function abridge(labels: string[]): string {
   return (labels.length > 7 ? [...labels.slice(0, 3), '…', ...labels.slice(-2)] : labels).join(', ');
 }
 
-function AddRooms({ rooms }: { rooms: Room[] }) {
+function AddRooms({ rooms, ref }: Finishable & { rooms: Room[] }) {
   const { t } = useTranslation();
   const { act, newId } = useStore();
   const [text, setText] = useState('');
@@ -37,15 +37,16 @@ function AddRooms({ rooms }: { rooms: Room[] }) {
 
   const add = async () => {
     setTried(Boolean(problem));
-    if (!read.ok || problem) return;
+    if (!read.ok || problem) return false;
     const last = rooms.at(-1)?.sortOrder ?? 0;
     const creates = read.labels.map((label, index) =>
       intent('rooms', 'create', { id: newId(), label, sortOrder: last + (index + 1) * ORDER_STEP }),
     );
     setText('');
-    if ((await act(...creates)).ok)
-      showToast({ text: t('settings.rooms.added', { count: creates.length }), tone: 'success' });
+    const { ok } = await act(...creates);
+    if (ok) showToast({ text: t('settings.rooms.added', { count: creates.length }), tone: 'success' });
     else setText(text);
+    return ok;
   };
 
   return (
@@ -56,7 +57,8 @@ function AddRooms({ rooms }: { rooms: Room[] }) {
       error={(tried && problem) || undefined}
       value={text}
       onChangeText={setText}
-      onSubmit={add}
+      onAdd={add}
+      ref={ref}
     />
   );
 }
@@ -74,7 +76,7 @@ function RoomTile({ room, onPress }: { room: Room; onPress(): void }) {
   );
 }
 
-export function RoomsEditor(): ReactNode {
+export function RoomsEditor({ ref }: Finishable): ReactNode {
   const { t } = useTranslation();
   const rooms = useRows((rows) => roomOrder(rows.all('rooms')));
   const [editingId, setEditingId] = useState<string>();
@@ -82,7 +84,7 @@ export function RoomsEditor(): ReactNode {
 
   return (
     <>
-      <AddRooms rooms={rooms} />
+      <AddRooms ref={ref} rooms={rooms} />
       {rooms.length === 0 ? (
         <EmptyState icon="grid" title={t('settings.rooms.empty')} message={t('settings.rooms.emptyHint')} />
       ) : (

@@ -6,10 +6,10 @@ import { useTranslation } from '@/lib/i18n';
 import { usePending, useRows, useStore } from '@/lib/store';
 import { freeName } from '@/lib/settings/free-name';
 import { useSetup } from '@/lib/settings/use-setup';
-import { AddLine } from './add-line';
+import { AddLine, type Finishable } from './add-line';
 import { TeamSheet } from './team-sheet';
 
-function AddTeam({ teams }: { teams: Team[] }) {
+function AddTeam({ teams, ref }: Finishable & { teams: Team[] }) {
   const { t } = useTranslation();
   const { act, newId } = useStore();
   const [name, setName] = useState('');
@@ -24,9 +24,11 @@ function AddTeam({ teams }: { teams: Team[] }) {
 
   const add = async () => {
     setTried(Boolean(problem));
-    if (problem) return;
+    if (problem) return false;
     setName('');
-    if (!(await act(intent('teams', 'create', { id: newId(), name }))).ok) setName(name);
+    const { ok } = await act(intent('teams', 'create', { id: newId(), name }));
+    if (!ok) setName(name);
+    return ok;
   };
 
   return (
@@ -36,7 +38,8 @@ function AddTeam({ teams }: { teams: Team[] }) {
       error={tried ? problem : undefined}
       value={name}
       onChangeText={setName}
-      onSubmit={add}
+      onAdd={add}
+      ref={ref}
     />
   );
 }
@@ -64,7 +67,7 @@ function TeamRow({ team, onPress }: { team: Team; onPress(): void }) {
   );
 }
 
-export function TeamsEditor(): ReactNode {
+export function TeamsEditor({ ref }: Finishable): ReactNode {
   const { t } = useTranslation();
   const { teams } = useSetup();
   const [editingId, setEditingId] = useState<string>();
@@ -72,7 +75,7 @@ export function TeamsEditor(): ReactNode {
 
   return (
     <>
-      <AddTeam teams={teams} />
+      <AddTeam ref={ref} teams={teams} />
       {teams.length === 0 ? (
         <EmptyState icon="users" title={t('settings.teams.empty')} message={t('settings.teams.emptyHint')} />
       ) : (

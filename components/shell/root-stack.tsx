@@ -1,7 +1,8 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect, Stack, useFocusEffect } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { InFront } from '@/components/ui/screen';
 import { admission, AUDIENCES } from '@/lib/account/access';
 import { useStanding } from '@/lib/account/use-standing';
 import { colors } from '@/lib/theme';
@@ -9,7 +10,15 @@ import { StoreGate } from './store-gate';
 
 function Admit({ route, children }: { route: string; children: ReactNode }) {
   const verdict = admission(route, useStanding());
-  if (verdict === 'open') return children;
+  const [inFront, setInFront] = useState(true);
+  useFocusEffect(
+    useCallback(() => {
+      setInFront(true);
+      return () => setInFront(false);
+    }, []),
+  );
+
+  if (verdict === 'open') return <InFront value={inFront}>{children}</InFront>;
   if (verdict === 'wait') return <StoreGate />;
   // The stack itself drops a listed screen that has closed.
   return route in AUDIENCES ? null : <Redirect href="/" />;

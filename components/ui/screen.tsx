@@ -11,6 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/lib/theme';
 import { useLayout } from '@/lib/use-layout';
 
+/** False for a screen that another has been pushed over. */
+export const InFront = createContext(true);
+
 export const UnderTabBar = createContext(false);
 
 /** How far the floating tab bar sits above the window's bottom edge. */

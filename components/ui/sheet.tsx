@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from '@/lib/dialog';
@@ -7,6 +7,7 @@ import { colors, radius, shadows, sizes, space } from '@/lib/theme';
 import { useLayout } from '@/lib/use-layout';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
+import { InFront } from './screen';
 import { Text } from './text';
 import { SheetLayer } from './top-layer';
 
@@ -60,6 +61,8 @@ export function Sheet({
   const { isCounter } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const rise = useRise();
+  // A link followed from a toast or a notification must not end up under the sheet.
+  if (!useContext(InFront)) return null;
 
   const confirmDiscard = () =>
     confirm({

@@ -52,7 +52,11 @@ export const account = {
     too_many_requests: 'Too many tries. Wait a little and try again.',
     unavailable: 'The server cannot save or read just now. Try again shortly.',
   },
-  gate: { loading: 'Opening your store…', failed: 'The store could not be opened' },
+  gate: {
+    crashed: 'Changes that were not sent yet are still on this device.',
+    loading: 'Opening your store…',
+    failed: 'The store could not be opened',
+  },
   missing: { title: 'There is no such page', home: 'Go to the start' },
   more: {
     store: 'Store',

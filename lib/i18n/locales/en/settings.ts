@@ -140,7 +140,7 @@ export const settings = {
     finish: 'Open the board',
     steps: { rooms: 'Rooms', teams: 'Teams', rate: 'Rate', people: 'People' },
     intros: {
-      rooms: 'Which rooms does the store have?',
+      rooms: 'Which rooms are there?',
       teams: 'How are the staff grouped?',
       rate: 'What does their time cost?',
       people: 'Who works with you?',

@@ -55,7 +55,11 @@ export const account: Translation<typeof english> = {
     too_many_requests: '시도가 너무 많습니다. 잠시 후 다시 시도하세요.',
     unavailable: '지금은 서버를 사용할 수 없습니다. 잠시 후 다시 시도하세요.',
   },
-  gate: { loading: '매장을 여는 중…', failed: '매장을 열지 못했습니다' },
+  gate: {
+    crashed: '아직 보내지 못한 변경은 이 기기에 남아 있습니다.',
+    loading: '매장을 여는 중…',
+    failed: '매장을 열지 못했습니다',
+  },
   missing: { title: '없는 페이지입니다', home: '처음으로' },
   more: {
     store: '매장',
