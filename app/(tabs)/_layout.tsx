@@ -1,10 +1,17 @@
 import { Tabs } from 'expo-router';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { TabBar } from '@/components/shell/tab-bar';
 import { TABS } from '@/components/shell/tabs';
 import { UnderTabBar } from '@/components/ui/screen';
 import { TABS_BY_ROLE } from '@/lib/account/access';
 import { useStore } from '@/lib/store';
+
+const ChosenTab = createContext<string | undefined>(undefined);
+
+/** Only the chosen tab is mounted, so a hidden board neither ticks nor takes keys and clicks. */
+function WhileChosen({ tab, children }: { tab: string; children: ReactNode }) {
+  return use(ChosenTab) === tab ? children : null;
+}
 
 export default function TabsLayout(): ReactNode {
   const allowed: readonly string[] = TABS_BY_ROLE[useStore().me.role];
@@ -12,11 +19,10 @@ export default function TabsLayout(): ReactNode {
     <UnderTabBar value>
       <Tabs
         screenOptions={{ headerShown: false }}
-        // Only the chosen tab is mounted, so a hidden board neither ticks nor takes keys and clicks.
-        screenLayout={({ route, navigation, children }) => {
-          const { routes, index } = navigation.getState();
-          return routes[index]?.key === route.key ? children : <></>;
-        }}
+        layout={({ state, children }) => (
+          <ChosenTab value={state.routes[state.index]?.key}>{children}</ChosenTab>
+        )}
+        screenLayout={({ route, children }) => <WhileChosen tab={route.key}>{children}</WhileChosen>}
         tabBar={({ state, navigation }) => (
           <TabBar
             routes={state.routeNames}
