@@ -6,7 +6,7 @@ import { useZodForm } from '@/lib/form';
 import { useTranslation } from '@/lib/i18n';
 import type { ReviewItem } from '@/lib/review/items';
 import { recordingOf, type LateWork } from '@/lib/review/late-work';
-import { timesSchema, typedTimesOf } from '@/lib/review/times-form';
+import { needsEnd, timesSchema, typedTimesOf } from '@/lib/review/times-form';
 import { useReviewVerbs } from '@/lib/review/use-review';
 import { refusalText, useStore } from '@/lib/store';
 import { space } from '@/lib/theme';
@@ -41,9 +41,9 @@ export function FixTimesSheet({ item, work: latest, onClose }: FixTimesSheetProp
       dirty={formState.isDirty}
       footer={<Button label={t('common.save')} busy={formState.isSubmitting} onPress={save} />}
     >
-      {work.stays.map(({ id, name, room, onServer }, index) => (
-        <View key={id} style={styles.stay}>
-          <Text variant="strong">{t('sync.whoWhere', { name, room })}</Text>
+      {work.stays.map((stay, index) => (
+        <View key={stay.id} style={styles.stay}>
+          <Text variant="strong">{t('sync.whoWhere', { name: stay.name, room: stay.room })}</Text>
           <View style={styles.times}>
             <FormTimeField
               control={control}
@@ -55,7 +55,7 @@ export function FixTimesSheet({ item, work: latest, onClose }: FixTimesSheetProp
               control={control}
               name={`stays.${index}.end`}
               label={t('sync.end')}
-              hint={onServer ? undefined : t('sync.endHint')}
+              hint={needsEnd(stay) ? undefined : t('sync.endHint')}
               onSubmit={save}
               style={styles.time}
             />

@@ -1,4 +1,5 @@
 import {
+  findOverlap,
   intent,
   personName,
   roomLabelOf,
@@ -20,7 +21,7 @@ export interface LateStay {
   endAt: Instant | null;
   name: string;
   room: string;
-  /** The server has this stay, and only its end is to be corrected. */
+  /** The server has this stay, and only its times are to be corrected. */
   onServer: boolean;
   /** An end that another device gave it, which counts only if this one gave none. */
   endedElsewhere?: Instant | null;
@@ -54,6 +55,10 @@ interface Fields extends Omit<LateParty, 'checkInAt' | 'checkOutAt'> {
   checkOutAt?: Instant;
   amount: number | null;
   reason: string;
+}
+
+function earliest(...times: (Instant | null | undefined)[]): Instant | null {
+  return times.filter(Boolean).sort()[0] ?? null;
 }
 
 export function lateWorkOf(item: ReviewItem, records: readonly OpRecord[], rows: Rows): LateWork {
@@ -149,12 +154,24 @@ export function lateWorkOf(item: ReviewItem, records: readonly OpRecord[], rows:
 
   for (const stay of stays.values()) {
     const ends = [stay.endedElsewhere, rows.get('room_sessions', stay.sessionId)?.checkOutAt];
-    stay.endAt ??= ends.filter((at) => at && at > stay.startAt).sort()[0] ?? null;
+    stay.endAt ??= earliest(...ends.filter((at) => at && at > stay.startAt));
   }
-  return {
-    parties: [...parties.values()],
-    stays: [...stays.values()].filter((stay) => !stay.onServer || stay.endAt !== null),
-  };
+  const told = [...stays.values()].filter((stay) => !stay.onServer || stay.endAt !== null);
+  return { parties: [...parties.values()], stays: mergeTwins(told, rows) };
+}
+
+/** A stay that another device entered too is one stay, with the earlier of each pair of taps. */
+function mergeTwins(stays: LateStay[], rows: Rows): LateStay[] {
+  const taken = new Set(stays.map(({ id }) => id));
+  return stays.flatMap((stay) => {
+    const twin = stay.onServer ? undefined : findOverlap(rows, stay.staffProfileId, stay);
+    if (twin?.sessionId !== stay.sessionId || taken.has(twin.id)) return stay;
+    taken.add(twin.id);
+    const startAt = earliest(stay.startAt, twin.startAt) ?? twin.startAt;
+    const endAt = earliest(stay.endAt, twin.endAt);
+    const adds = startAt !== twin.startAt || endAt !== twin.endAt || stay.override;
+    return adds ? { ...stay, id: twin.id, startAt, endAt, onServer: true } : [];
+  });
 }
 
 /** A party can be entered afterwards only once it has left. */
@@ -162,16 +179,26 @@ export function isRecordable({ parties, stays }: LateWork): boolean {
   return parties.length + stays.length > 0 && parties.every(({ checkOutAt }) => checkOutAt !== null);
 }
 
-function stayIntents(stay: LateStay): Intent[] {
-  const { id, sessionId, staffProfileId, rateTableId, startAt, endAt, override } = stay;
+function timesIntent({
+  id,
+  sessionId,
+  staffProfileId,
+  rateTableId,
+  startAt,
+  endAt,
+  onServer,
+}: LateStay): Intent {
   const placing = { id, sessionId, staffProfileId, rateTableId };
-  if (stay.onServer) return [intent('assignments', 'edit_times', { id, startAt, endAt })];
-  return [
-    endAt === null
-      ? intent('assignments', 'assign', { ...placing, at: startAt })
-      : intent('assignments', 'record', { ...placing, startAt, endAt }),
-    ...(override ? [intent('assignments', 'override', { id, ...override, previous: null })] : []),
-  ];
+  if (onServer) return intent('assignments', 'edit_times', { id, startAt, endAt });
+  return endAt === null
+    ? intent('assignments', 'assign', { ...placing, at: startAt })
+    : intent('assignments', 'record', { ...placing, startAt, endAt });
+}
+
+function stayIntents(stay: LateStay): Intent[] {
+  const { id, override } = stay;
+  if (!override) return [timesIntent(stay)];
+  return [timesIntent(stay), intent('assignments', 'override', { id, ...override, previous: null })];
 }
 
 /** The ops that enter the work afterwards. A stay that is still running is assigned from its start. */

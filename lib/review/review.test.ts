@@ -93,6 +93,19 @@ test('a check-out that lost to an earlier one offers nothing', async () => {
   expect(fixes()).toEqual({});
 });
 
+test('a stay that two devices entered is one stay, from the earlier tap', async () => {
+  const { server, device, mina, room3, assign, tap, reconnect, fixes, fixWith, billed } =
+    await offlineNight();
+  device.goOffline();
+  await tap(assign(newId()));
+  await passMinutes(20);
+  const id = server.assign(mina, room3);
+  await reconnect();
+  expect(fixes().quick.kind).toBe('earlier');
+  await fixWith();
+  expect([billed(id), server.rows().all('assignments').length]).toEqual(['22:00– 0', 1]);
+});
+
 test('a room’s check-out that lost corrects the stays that the later one ended, and no others', async () => {
   const { server, device, mina, sora, room3, tap, reconnect, fixWith, billed } = await offlineNight();
   const first = server.assign(mina, room3);

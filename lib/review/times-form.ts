@@ -21,6 +21,11 @@ function edgesNear(stay: LateStay, work: LateWork, rows: Rows): Instant[] {
   return others.flatMap(({ startAt, endAt }) => (endAt ? [startAt, endAt] : [startAt]));
 }
 
+/** Editing times cannot take an end away. */
+export function needsEnd({ onServer, endAt }: LateStay): boolean {
+  return onServer && endAt !== null;
+}
+
 /** Reads the typed times into the work. An end left empty means that the person is still in the room. */
 export function timesSchema(work: LateWork, rows: Rows, timezone: string): z.ZodType<LateWork, TypedTimes> {
   const typed = z.object({ stays: z.array(z.object({ start: z.string(), end: z.string() })) });
@@ -33,7 +38,7 @@ export function timesSchema(work: LateWork, rows: Rows, timezone: string): z.Zod
       const startAt = readTypedTime(start, timezone, stay.startAt, edges);
       const endAt = end.trim() ? readTypedEnd(end, timezone, startAt ?? stay.startAt, edges) : null;
       if (!startAt) complain('start', start.trim() ? 'bad_time' : 'required');
-      if (!endAt && (end.trim() || stay.onServer)) complain('end', end.trim() ? 'bad_time' : 'required');
+      if (!endAt && (end.trim() || needsEnd(stay))) complain('end', end.trim() ? 'bad_time' : 'required');
       return { ...stay, startAt: startAt ?? stay.startAt, endAt };
     });
     return { ...work, stays };

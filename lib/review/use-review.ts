@@ -3,7 +3,7 @@ import { businessDateOf, type Intent, type Room } from '@sro/domain';
 import { confirm } from '@/lib/dialog';
 import { t } from '@/lib/i18n';
 import { toastRefusal, useDay, useEngine, useRows, useStore, type ActResult } from '@/lib/store';
-import type { OpRecord } from '@/lib/sync';
+import { isFlagged, type OpRecord } from '@/lib/sync';
 import { showToast } from '@/lib/toast';
 import { describeOp } from './describe';
 import { fixesOf, sendTo, type Fixes } from './fixes';
@@ -17,6 +17,11 @@ function useRecords(): readonly OpRecord[] {
 export function useReviewItems(): ReviewItem[] {
   const records = useRecords();
   return useMemo(() => reviewItems(records), [records]);
+}
+
+/** Ops that are only waiting for their turn or for a connection. */
+export function useWaitingOps(): OpRecord[] {
+  return useRecords().filter((op) => op.state === 'pending' && !isFlagged(op));
 }
 
 export function useFixes(item: ReviewItem): Fixes {
