@@ -45,7 +45,7 @@ export default function JoinStoreScreen(): ReactNode {
         <Button
           variant="secondary"
           label={t('account.join.create')}
-          onPress={() => router.push('/create-store')}
+          onPress={() => router.navigate('/create-store')}
         />
       ) : (
         <Text variant="caption" center>

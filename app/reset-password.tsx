@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { MIN_PASSWORD, resetPasswordInput } from '@sro/domain';
+import { resetPasswordInput } from '@sro/domain';
+import { NewPasswordField, UsernameField } from '@/components/account/credential-fields';
 import { EntryScreen } from '@/components/account/entry-screen';
 import { INPUTS } from '@/components/account/inputs';
 import { SubmitButton } from '@/components/account/submit-button';
@@ -20,12 +21,10 @@ export default function ResetPasswordScreen(): ReactNode {
 
   return (
     <EntryScreen back title={t('account.reset.title')} intro={t('account.reset.intro')}>
-      <FormField
-        {...INPUTS.username}
+      <UsernameField
         control={control}
         name="username"
-        label={t('account.username')}
-        enterKeyHint="next"
+
         onSubmit={() => form.setFocus('code')}
       />
       <FormField
@@ -36,13 +35,10 @@ export default function ResetPasswordScreen(): ReactNode {
         enterKeyHint="next"
         onSubmit={() => form.setFocus('password')}
       />
-      <FormField
-        {...INPUTS.newPassword}
+      <NewPasswordField
         control={control}
         name="password"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint', { count: MIN_PASSWORD })}
-        enterKeyHint="go"
+
         onSubmit={submit}
       />
       <SubmitButton label={t('account.reset.submit')} request={request} />

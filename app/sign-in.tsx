@@ -15,13 +15,13 @@ export default function SignInScreen(): ReactNode {
       <Button
         variant="secondary"
         label={t('account.signIn.toSignUp')}
-        onPress={() => router.push('/sign-up')}
+        onPress={() => router.navigate('/sign-up')}
       />
       <Button
         variant="quiet"
         compact
         label={t('account.signIn.forgot')}
-        onPress={() => router.push('/reset-password')}
+        onPress={() => router.navigate('/reset-password')}
       />
       {Platform.OS !== 'web' && <ServerSetting />}
     </EntryScreen>

@@ -201,7 +201,7 @@ test('rooms, teams and rates are renamed, moved, revised and archived', async ()
   await button(page, /2 teams/).click();
   await button(page, /Team B/).click();
   await page.getByRole('radio', { name: 'Taeyang' }).click();
-  await page.getByRole('radio', { name: 'Standard' }).click();
+  await page.getByRole('radio', { name: 'Standard' }).press('Space');
   await button(page, 'Save').click();
 
   const teamB = async () => (await store.rows('teams')).find(({ name }) => name === 'Team B');

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { t } from './i18n';
@@ -43,8 +44,20 @@ export function useZodForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema as z.ZodType<Output & FieldValues, Input>, { error: describeIssue }),
     defaultValues,
   });
+  const submitting = useRef(false);
+  // A double click or a second Enter must not save twice.
+  const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => async (event) => {
+    if (submitting.current) return undefined;
+    submitting.current = true;
+    return form
+      .handleSubmit(
+        onValid,
+        onInvalid,
+      )(event)
+      .finally(() => (submitting.current = false));
+  };
   // react-hook-form changes one object in place, which the React Compiler would take for unchanged.
-  return { ...form, watch: form.watch.bind(null) as typeof form.watch };
+  return { ...form, handleSubmit, watch: form.watch.bind(null) as typeof form.watch };
 }
 
 /** Only what was edited, so that a save leaves alone what another device has changed meanwhile. */

@@ -29,11 +29,15 @@ export default function MoreScreen(): ReactNode {
         <Card list>
           {isManager(me.role) && (
             <>
-              <ListRow icon="settings" title={t('settings.title')} onPress={() => router.push('/settings')} />
+              <ListRow
+                icon="settings"
+                title={t('settings.title')}
+                onPress={() => router.navigate('/settings')}
+              />
               <ListRow
                 icon="file-text"
                 title={t('account.more.auditLog')}
-                onPress={() => router.push('/audit-log')}
+                onPress={() => router.navigate('/audit-log')}
               />
             </>
           )}
@@ -41,7 +45,7 @@ export default function MoreScreen(): ReactNode {
             icon="upload-cloud"
             title={t('account.more.review')}
             right={review > 0 && <CountBadge count={review} />}
-            onPress={() => router.push('/review')}
+            onPress={() => router.navigate('/review')}
           />
           {memberships.length > 1 && (
             <ListRow icon="repeat" title={t('account.more.switchStore')} onPress={() => setSheet('stores')} />
@@ -49,7 +53,7 @@ export default function MoreScreen(): ReactNode {
           <ListRow
             icon="log-in"
             title={t('account.more.joinAnother')}
-            onPress={() => router.push('/join-store')}
+            onPress={() => router.navigate('/join-store')}
           />
         </Card>
       </Section>

@@ -41,7 +41,7 @@ export default function StoreSettingsScreen(): ReactNode {
             icon={icon}
             title={t(`settings.${name}.title`)}
             subtitle={summary}
-            onPress={() => router.push(`/settings/${name}`)}
+            onPress={() => router.navigate(`/settings/${name}`)}
           />
         ))}
       </Card>

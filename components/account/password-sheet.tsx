@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { changePasswordInput, MIN_PASSWORD } from '@sro/domain';
+import { changePasswordInput } from '@sro/domain';
 import { FormField, Sheet } from '@/components/ui';
 import { useRequestForm } from '@/lib/account/use-request-form';
 import { useTranslation } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
 import { showToast } from '@/lib/toast';
+import { NewPasswordField } from './credential-fields';
 import { INPUTS } from './inputs';
 import { SubmitButton } from './submit-button';
 
@@ -39,14 +40,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
         enterKeyHint="next"
         onSubmit={() => form.setFocus('next')}
       />
-      <FormField
-        {...INPUTS.newPassword}
-        control={control}
-        name="next"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint', { count: MIN_PASSWORD })}
-        onSubmit={submit}
-      />
+      <NewPasswordField control={control} name="next" onSubmit={submit} />
     </Sheet>
   );
 }

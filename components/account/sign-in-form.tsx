@@ -4,6 +4,7 @@ import { FormField } from '@/components/ui';
 import { useRequestForm } from '@/lib/account/use-request-form';
 import { useTranslation } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
+import { UsernameField } from './credential-fields';
 import { INPUTS } from './inputs';
 import { SubmitButton } from './submit-button';
 
@@ -18,12 +19,10 @@ export function SignInForm(): ReactNode {
   const { control, form, submit } = request;
   return (
     <>
-      <FormField
-        {...INPUTS.username}
+      <UsernameField
         control={control}
         name="username"
-        label={t('account.username')}
-        enterKeyHint="next"
+
         onSubmit={() => form.setFocus('password')}
       />
       <FormField

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { MIN_PASSWORD, registerInput } from '@sro/domain';
+import { registerInput } from '@sro/domain';
 import { FormField } from '@/components/ui';
 import { useRequestForm } from '@/lib/account/use-request-form';
 import { useTranslation } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
-import { INPUTS } from './inputs';
+import { NewPasswordField, UsernameField } from './credential-fields';
 import { SubmitButton } from './submit-button';
 
 export function SignUpForm(): ReactNode {
@@ -27,21 +27,17 @@ export function SignUpForm(): ReactNode {
         enterKeyHint="next"
         onSubmit={() => form.setFocus('username')}
       />
-      <FormField
-        {...INPUTS.username}
+      <UsernameField
         control={control}
         name="username"
-        label={t('account.username')}
-        enterKeyHint="next"
+
         onSubmit={() => form.setFocus('password')}
       />
-      <FormField
-        {...INPUTS.newPassword}
+      <NewPasswordField
         control={control}
         name="password"
         label={t('account.password')}
-        hint={t('account.passwordHint', { count: MIN_PASSWORD })}
-        enterKeyHint="go"
+
         onSubmit={submit}
       />
       <SubmitButton label={t('account.signUp.submit')} request={request} />

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { InFront } from '@/components/ui/screen';
 import { admission, AUDIENCES } from '@/lib/account/access';
 import { useStanding } from '@/lib/account/use-standing';
+import { dialogs } from '@/lib/dialog';
 import { colors } from '@/lib/theme';
+import { toasts } from '@/lib/toast';
 import { StoreGate } from './store-gate';
 
 function Admit({ route, children }: { route: string; children: ReactNode }) {
@@ -24,6 +26,11 @@ function Admit({ route, children }: { route: string; children: ReactNode }) {
   return route in AUDIENCES ? null : <Redirect href="/" />;
 }
 
+function clearPrompts() {
+  toasts.set([]);
+  dialogs.get().forEach((dialog) => dialog.answer(false));
+}
+
 export function RootStack(): ReactNode {
   const standing = useStanding();
   const starting = standing.status === 'loading';
@@ -31,6 +38,10 @@ export function RootStack(): ReactNode {
   useEffect(() => {
     if (!starting) SplashScreen.hide();
   }, [starting]);
+
+  // What was asked or offered in one store must not be answered by whoever comes next.
+  const inStore = standing.status === 'ready';
+  useEffect(() => (inStore ? clearPrompts : undefined), [inStore]);
 
   if (starting) return null;
   return (

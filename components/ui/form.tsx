@@ -5,7 +5,7 @@ import { Field, type FieldProps } from './field';
 import { Stepper, type StepperProps } from './stepper';
 import { TimeField } from './time-field';
 
-interface Binding<Values extends FieldValues, Output> {
+export interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { spaceKey } from '@/lib/platform/space-key';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -20,6 +21,7 @@ export function Tap({ style, disabled, ...rest }: TapProps): ReactNode {
       role="button"
       disabled={disabled}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...spaceKey(rest.role, disabled ? null : rest.onPress)}
       {...rest}
     />
   );

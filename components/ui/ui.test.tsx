@@ -37,6 +37,15 @@ test('a form says what is wrong, then hands over clean values', async () => {
   expect(onSave.mock.calls).toEqual([[{ name: 'Mina' }]]);
 });
 
+test('a double tap saves once', async () => {
+  const onSave = jest.fn();
+  render(<NameSheet onSave={onSave} />);
+  await type('Mina');
+  const save = screen.getByRole('button', { name: 'Save' });
+  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  expect(onSave).toHaveBeenCalledTimes(1);
+});
+
 test('a sheet asks before it drops typed text', async () => {
   const onClose = jest.fn();
   render(<NameSheet onClose={onClose} />);

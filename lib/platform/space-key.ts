@@ -1,0 +1,5 @@
+import type { PressableProps } from 'react-native';
+
+export function spaceKey(_role: PressableProps['role'], _onPress: PressableProps['onPress']): object {
+  return {};
+}
