@@ -10,17 +10,19 @@ import { colors, radius, space } from '@/lib/theme';
 export function DeedCard({ deed: { title, actor, at, tappedAt, stories } }: { deed: Deed }): ReactNode {
   const { t, i18n } = useTranslation();
   const { timezone } = useStore().store;
-  const facts = [
-    actor,
-    momentLabel(at, timezone, i18n.language, 'full'),
-    tappedAt && t('audit.tapped', { time: momentLabel(tappedAt, timezone, i18n.language) }),
-  ];
 
   return (
     <Card style={styles.card} testID="deed">
       <View>
         <Text variant="heading">{title}</Text>
-        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">
+          {actor} · {momentLabel(at, timezone, i18n.language, 'full')}
+        </Text>
+        {tappedAt && (
+          <Text variant="caption" color="amberInk">
+            {t('audit.tapped', { time: momentLabel(tappedAt, timezone, i18n.language) })}
+          </Text>
+        )}
       </View>
       {stories.map(({ id, subject, removed, changes }) => (
         <View key={id} style={styles.story}>

@@ -26,6 +26,15 @@ const yesNo: Show = (value: unknown) => t(value ? 'audit.yes' : 'audit.no');
 const minutes: Show = (count: number) => t('common.minutes', { count });
 const time: Show = (at: string, { rows }) => momentLabel(at, storeOf(rows).timezone, i18n.language);
 const member: Show = (id: string, { rows }) => rows.get('memberships', id)?.displayName;
+const role: Show = (role: Role) => t(`common.roles.${role}`);
+const person: Show = (id: string, { rows }) => rows.get('staff_profiles', id)?.displayName;
+const team: Show = (id: string, { rows }) => rows.get('teams', id)?.name;
+const room: Show = (id: string, { rows }) => rows.get('rooms', id)?.label;
+const sessionRoom: Show = (id: string, { sessionRooms }) => sessionRooms[id];
+const day: Show = (date: string) => dateLabel(date, i18n.language);
+const rate: Show = (id: string, { rows }) => rows.get('rate_tables', id)?.name;
+const total: Show = ({ total }: Settlement) => formatWon(total);
+const hour: Show = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 
 /** The fields that say something to a manager, in the order shown, each with its label and its wording. */
 export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
@@ -33,14 +42,14 @@ export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
   label: ['name', text],
   displayName: ['name', text],
   partyName: ['name', text],
-  role: ['role', (role: Role) => t(`common.roles.${role}`)],
+  role: ['role', role],
   type: ['type', state],
   status: ['status', state],
   dutyState: ['status', state],
-  staffProfileId: ['staff', (id: string, { rows }) => rows.get('staff_profiles', id)?.displayName],
-  teamId: ['team', (id: string, { rows }) => rows.get('teams', id)?.name],
-  roomId: ['room', (id: string, { rows }) => rows.get('rooms', id)?.label],
-  sessionId: ['room', (id: string, { sessionRooms }) => sessionRooms[id]],
+  staffProfileId: ['staff', person],
+  teamId: ['team', team],
+  roomId: ['room', room],
+  sessionId: ['room', sessionRoom],
   roomLabel: ['room', text],
   leadMembershipId: ['lead', member],
   handlerMembershipId: ['handler', member],
@@ -51,10 +60,10 @@ export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
   endAt: ['end', time],
   checkOutAt: ['end', time],
   expiresAt: ['expires', time],
-  businessDate: ['day', (date: string) => dateLabel(date, i18n.language)],
+  businessDate: ['day', day],
   position: ['place', text],
   sortOrder: ['place', text],
-  rateTableId: ['rate', (id: string, { rows }) => rows.get('rate_tables', id)?.name],
+  rateTableId: ['rate', rate],
   blockMinutes: ['block', minutes],
   pricePerBlock: ['price', formatWon],
   graceMinutes: ['grace', minutes],
@@ -63,7 +72,7 @@ export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
   overrideAmount: ['override', formatWon],
   overrideReason: ['reason', text],
   voidReason: ['void', text],
-  totals: ['total', ({ total }: Settlement) => formatWon(total)],
+  totals: ['total', total],
   reopenReason: ['reason', text],
   note: ['note', text],
   active: ['active', yesNo],
@@ -71,5 +80,5 @@ export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
   userId: ['linked', yesNo],
   forgotten: ['forgotten', yesNo],
   timezone: ['zone', text],
-  businessDayStartHour: ['dayStart', (hour: number) => `${String(hour).padStart(2, '0')}:00`],
+  businessDayStartHour: ['dayStart', hour],
 };

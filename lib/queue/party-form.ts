@@ -6,6 +6,7 @@ import {
   idField,
   intent,
   nameField,
+  readTypedTime,
   type Calendar,
   type Instant,
   type Intent,
@@ -19,7 +20,7 @@ const fields = z.object({
   partyName: nameField,
   headcount: headcountField,
   handlerMembershipId: idField.nullable(),
-  time: z.string(),
+  time: z.string().refine((text) => !text.trim() || readTypedTime(text, 'UTC', 0) !== null, 'bad_time'),
   /** Null until a day is picked. */
   day: dateField.nullable(),
   /** From 1. */
@@ -34,11 +35,10 @@ export function partySchema(
   now: () => number,
   known: Instant | null,
 ): z.ZodType<PartyValues, PartyInput> {
-  return fields.transform(({ time, day, ...party }, context) => {
-    const reservedAt = readReservation(time, day, store, now(), known);
-    if (!reservedAt && time.trim()) context.addIssue({ code: 'custom', path: ['time'], message: 'bad_time' });
-    return { ...party, reservedAt };
-  });
+  return fields.transform(({ time, day, ...party }) => ({
+    ...party,
+    reservedAt: readReservation(time, day, store, now(), known),
+  }));
 }
 
 export function inputOf(entry: QueueEntry, place: number, store: Calendar): PartyInput {

@@ -43,7 +43,7 @@ export function sumsOf(days: readonly DayTotal[]): PeriodSums {
   return { total, worked, average: Math.round(total / (worked.length || 1)) };
 }
 
-/** Round amounts from 0 to at least `highest`, in three to five steps. */
+/** Round amounts from 0 to at least `highest`, in four steps at most. */
 export function axisTicks(highest: number): number[] {
   const rough = Math.max(highest, 10_000) / 4;
   const power = 10 ** Math.floor(Math.log10(rough));

@@ -14,7 +14,7 @@ export const audit = {
   older: 'Show older changes',
   refresh: 'Refresh',
   olderFailed: 'The log could not be loaded just now.',
-  tapped: 'done offline at {{time}}',
+  tapped: 'Done on {{time}}, and sent later',
   yes: 'Yes',
   no: 'No',
   blank: 'none',

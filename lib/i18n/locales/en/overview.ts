@@ -9,6 +9,7 @@ export const overview = {
     message: 'The Overview image goes to your photo library, which needs your permission.',
     open: 'Open Settings',
   },
-  duty: '{{inRoom}} in room · {{waiting}} waiting',
+  inRoom: '{{count}} in room',
+  waiting: '{{count}} waiting',
   minutes: '{{count}}m',
 };

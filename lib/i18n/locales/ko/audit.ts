@@ -17,7 +17,7 @@ export const audit: Translation<typeof english> = {
   older: '이전 변경 더 보기',
   refresh: '새로 고침',
   olderFailed: '지금은 기록을 불러올 수 없습니다.',
-  tapped: '{{time}}에 오프라인으로 처리',
+  tapped: '{{time}}에 처리, 나중에 전송됨',
   yes: '예',
   no: '아니요',
   blank: '없음',

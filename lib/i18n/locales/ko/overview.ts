@@ -12,6 +12,7 @@ export const overview: Translation<typeof english> = {
     message: '현황 이미지를 사진 보관함에 저장하려면 권한이 필요합니다.',
     open: '설정 열기',
   },
-  duty: '룸 {{inRoom}} · 대기 {{waiting}}',
+  inRoom: '룸 {{count}}',
+  waiting: '대기 {{count}}',
   minutes: '{{count}}분',
 };
