@@ -3,6 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import pg from 'pg';
+import { BEGIN_SNAPSHOT } from '../database/snapshot-sql';
 import { readTables, type Manifest, type RowBatch } from './format';
 
 const BATCH_ROWS = 500;
@@ -16,7 +17,7 @@ interface Cursor {
 
 /** Opens a cursor on every table in one snapshot. They outlive their transaction, so writers need not wait. */
 async function openCursors(client: pg.ClientBase): Promise<{ migration: string; cursors: Cursor[] }> {
-  await client.query('begin isolation level repeatable read read only');
+  await client.query(BEGIN_SNAPSHOT);
   const { rows } = await client.query<{ name: string }>('select max(name) as name from kysely_migration');
   const cursors: Cursor[] = [];
   for (const [table, types] of await readTables(client)) {

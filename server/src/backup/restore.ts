@@ -30,11 +30,30 @@ const RETURN_SIGN_INS = `
 /** A store's epoch is part of every device's scope, so a new one makes them all load the state afresh. */
 const RENEW_EPOCHS = 'update store_clocks set epoch = gen_random_uuid()';
 
-async function dropTables(client: pg.ClientBase): Promise<void> {
-  const names = [...(await readTables(client)).keys()].map(client.escapeIdentifier);
-  await client.query(
-    `drop table if exists ${[...names, 'kysely_migration', 'kysely_migration_lock'].join(', ')}`,
-  );
+const LOCK_NOT_AVAILABLE = '55P03';
+
+/**
+ * Every store transaction starts at `store_clocks`, so locking it first halts them. Other transactions may
+ * hold one table and want another; this steps back for them, sooner than PostgreSQL would call it a deadlock.
+ */
+async function lockTables(client: pg.ClientBase, tables: string): Promise<void> {
+  await client.query('lock table store_clocks; savepoint locking');
+  for (;;) {
+    try {
+      await client.query(`set local lock_timeout = 200; lock table ${tables}; set local lock_timeout = 0`);
+      return;
+    } catch (error) {
+      if ((error as pg.DatabaseError).code !== LOCK_NOT_AVAILABLE) throw error;
+      await client.query('rollback to locking');
+    }
+  }
+}
+
+async function clearDatabase(client: pg.ClientBase): Promise<void> {
+  const names = [...(await readTables(client)).keys(), 'kysely_migration', 'kysely_migration_lock'];
+  const tables = names.map(client.escapeIdentifier).join(', ');
+  await lockTables(client, tables);
+  await client.query(`${KEEP_SIGN_INS}; drop table ${tables}`);
 }
 
 /** Replaces every store with a backup's, in one transaction, after backing up what it replaces. */
@@ -58,10 +77,7 @@ export async function restore(
   try {
     const db = kyselyOn(client);
     await client.query('begin; set local idle_in_transaction_session_timeout = 0');
-    if (inUse) {
-      await client.query(KEEP_SIGN_INS);
-      await dropTables(client);
-    }
+    if (inUse) await clearDatabase(client);
     await migrate(db, { target: manifest.migration, inTransaction: true });
     await loadRows(client, join(folder, ROWS), manifest);
     await migrate(db, { inTransaction: true });

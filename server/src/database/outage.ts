@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-/** Connection failure, deadlock, out of resources, shutdown, and disk error. */
-const PASSING_STATES = /^(08|40|53|57|58|25P03|25006)/;
+/** Connection failure, deadlock, out of resources, shutdown, and the several ways in which a disk fails. */
+const PASSING_STATES = /^(08|40|53|57|58|XX|42501|25P03|25006)/;
 const NETWORK_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|ENOSPC)/;
 /** pg gives these failures a message and no code. */
 const DRIVER_MESSAGES =

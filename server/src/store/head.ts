@@ -1,6 +1,7 @@
 import { ALL_DAYS, type Instant, type Window } from '@sro/domain';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import { BEGIN_SNAPSHOT } from '../database/snapshot-sql';
 import { SELECT_RECEIPTS, type ReceiptRow } from './receipts';
 import type { Connection } from './row-sql';
 
@@ -28,10 +29,7 @@ async function open(connection: Connection, statements: string[]): Promise<Openi
 }
 
 export function beginRead(connection: Connection, storeId: string): Promise<Opening> {
-  return open(connection, [
-    'begin isolation level repeatable read read only',
-    selectHead(pg.escapeLiteral(storeId)),
-  ]);
+  return open(connection, [BEGIN_SNAPSHOT, selectHead(pg.escapeLiteral(storeId))]);
 }
 
 /** Takes the store's lock, and then reads the receipts of the given ops. */
