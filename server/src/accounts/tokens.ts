@@ -9,12 +9,27 @@ export interface User {
   tokenId: string;
 }
 
-export type Tokens = Awaited<ReturnType<typeof createTokens>>;
+export interface Tokens {
+  authenticate(token: string): Promise<User | null>;
+  /** Hears of revocations by any process. */
+  onRevoked(watcher: (tokenIds: string[]) => void): void;
+  issue(trx: Kysely<Schema>, userId: string): Promise<string>;
+  /**
+   * Deletes a user's tokens: `only` one, all `except` one, or all. Other processes hear of it with the
+   * commit. Call the returned function after the commit, so that this process knows before it answers.
+   */
+  revoke(
+    trx: Kysely<Schema>,
+    userId: string,
+    which?: { only?: string; except?: string },
+  ): Promise<() => void>;
+}
 
 const CHANNEL = 'token_revoked';
+const RETRY_MS = 1000;
 
 /** Sign-in tokens. The database holds only their hashes, and a known token is checked without a query. */
-export async function createTokens({ db, listen }: Database, now: () => number) {
+export async function createTokens({ db, pool, listen }: Database, now: () => number): Promise<Tokens> {
   const known = new Map<string, User>();
   const watchers = new Set<(tokenIds: string[]) => void>();
   let revocations = 0;
@@ -35,7 +50,7 @@ export async function createTokens({ db, listen }: Database, now: () => number) 
         select unnest(${ids}::uuid[]) as id except select id from tokens`.execute(db);
       forget(rows.map((row) => row.id));
     } catch {
-      forget(ids);
+      if (!pool.ending) setTimeout(recheck, RETRY_MS).unref();
     }
   }
 
@@ -61,11 +76,11 @@ export async function createTokens({ db, listen }: Database, now: () => number) 
   return {
     authenticate,
 
-    onRevoked(watcher: (tokenIds: string[]) => void): void {
+    onRevoked(watcher) {
       watchers.add(watcher);
     },
 
-    async issue(trx: Kysely<Schema>, userId: string): Promise<string> {
+    async issue(trx, userId) {
       const token = randomBytes(32).toString('base64url');
       await trx
         .insertInto('tokens')
@@ -79,15 +94,7 @@ export async function createTokens({ db, listen }: Database, now: () => number) 
       return token;
     },
 
-    /**
-     * Deletes a user's tokens: `only` one, all `except` one, or all. Other processes hear of it with the
-     * commit. Call the returned function after the commit, so that this process knows before it answers.
-     */
-    async revoke(
-      trx: Kysely<Schema>,
-      userId: string,
-      { only, except }: { only?: string; except?: string } = {},
-    ): Promise<() => void> {
+    async revoke(trx, userId, { only, except } = {}) {
       let query = trx.deleteFrom('tokens').where('userId', '=', userId);
       if (only) query = query.where('id', '=', only);
       if (except) query = query.where('id', '!=', except);

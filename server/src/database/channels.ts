@@ -13,13 +13,19 @@ export const ANNOUNCE_RESTORE = `notify ${RESTORED}`;
 
 export const listenSql = (channel: string): string => `listen ${pg.escapeIdentifier(channel)};`;
 
+interface Channels {
+  add(subscription: Subscription): void;
+  /** Carries every subscription over to a new connection. */
+  attach(client: pg.ClientBase): Promise<void>;
+}
+
 /** LISTEN subscriptions, which outlive the connections that carry them. */
-export function createChannels() {
+export function createChannels(): Channels {
   const subscriptions: Subscription[] = [];
   return {
-    add: (subscription: Subscription): void => void subscriptions.push(subscription),
+    add: (subscription) => void subscriptions.push(subscription),
 
-    async attach(client: pg.ClientBase): Promise<void> {
+    async attach(client) {
       client.on('notification', ({ channel, payload }) => {
         for (const each of subscriptions) {
           if (channel === RESTORED) each.onReconnect();

@@ -22,10 +22,9 @@ export function runProgram(
   env: NodeJS.ProcessEnv,
   onOutput?: (all: string) => void,
 ): Program {
-  const { PATH, TMPDIR, SystemRoot } = process.env;
   const child = spawn(process.execPath, ['--import', 'tsx', `src/${entry}`, ...args], {
     cwd: SERVER,
-    env: { PATH, TMPDIR, SystemRoot, ...env },
+    env: { PATH: process.env.PATH, TMPDIR: process.env.TMPDIR, ...env },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

@@ -27,20 +27,20 @@ interface Doors {
   remove(name: string): Promise<void>;
 }
 
-async function withDoors<T>(dataDir: string, use: (doors: Doors) => Promise<T>): Promise<T> {
+async function withDoors<T>(dataDir: string, work: (doors: Doors) => Promise<T>): Promise<T> {
   const folder = join(dataDir, 'lock');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const path = await realpath(folder);
   if (process.platform === 'win32') {
     // Windows has no socket files, and lets only one process listen on a pipe's name.
     const mine = `\\\\.\\pipe\\sro-${createHash('sha256').update(path).digest('hex')}`;
-    return use({ mine, list: async () => [mine], address: (name) => name, remove: async () => {} });
+    return work({ mine, list: async () => [mine], address: (name) => name, remove: async () => {} });
   }
   // A socket's path holds about 100 bytes, so the folder is reached through a short link.
   const mine = randomBytes(6).toString('hex');
   const link = join(tmpdir(), `sro-${mine}`);
   await symlink(path, link);
-  return use({
+  return work({
     mine,
     list: () => readdir(path),
     address: (name) => join(link, name),
