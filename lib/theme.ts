@@ -15,6 +15,8 @@ export const colors = {
   muted: '#4F5B6E',
   white: '#FFFFFF',
   crimson: '#8B0000',
+  /** The unfilled part of a ring on crimson. */
+  crimsonTrack: '#A84040',
   crimsonSoft: '#F4B6BE',
   crimsonTint: '#FFE4E8',
   navy: '#1A237E',

@@ -68,9 +68,9 @@ test('80 people fit a 1920×1080 counter, however they are split into teams', ()
 });
 
 test('at every size a tag keeps its name, dial and caption apart', () => {
-  for (let width = NARROWEST_TAG; width <= 104; width++) {
-    const shape = tagShape(width);
-    const twoLines = Math.max(11, Math.round(shape.nameSize * 0.7));
+  const widths = Array.from({ length: 50 }, (_, step) => NARROWEST_TAG + step);
+  for (const shape of widths.flatMap((width) => [0, 0.25, 0.5, 0.75, 1].map((air) => tagShape(width, air)))) {
+    const twoLines = shape.smallNameSize;
     expect(shape.nameY - twoLines).toBeGreaterThan(shape.eyeletY);
     expect(shape.nameY + twoLines).toBeLessThan(shape.dialY - shape.dialRadius);
     expect(shape.dialY + shape.dialRadius).toBeLessThan(shape.captionY - shape.captionSize / 2);
@@ -148,7 +148,7 @@ test('bars keep their order inside the lane, can be seen, and sit where their ti
   );
 });
 
-test('the axis holds its extent, on whole hours of the store, with labels that stay apart', () => {
+test('the axis holds its extent, with labels on whole hours of the store that stay apart', () => {
   const zone = fc.constantFrom('Asia/Seoul', 'Asia/Kathmandu', 'America/New_York');
   const from = fc.integer({ min: Date.parse('2027-03-13'), max: Date.parse('2027-03-15') });
   fc.assert(
@@ -160,8 +160,9 @@ test('the axis holds its extent, on whole hours of the store, with labels that s
       (timezone, at, length, width) => {
         const axis = axisFor({ from: at, to: at + length }, timezone);
         expect(axis.from <= at && axis.to > at + length).toBe(true);
-        expect(formatClock(axis.from, timezone)).toMatch(/:00$/);
+        expect(formatClock(axis.from, timezone)).toMatch(/:[03]0$/);
         const labelled = hourMarks(axis, width, timezone).filter(({ label }) => label !== null);
+        expect(labelled.every(({ label }) => label?.endsWith(':00'))).toBe(true);
         labelled.slice(1).forEach(({ x }, index) => expect(x - labelled[index].x).toBeGreaterThan(45));
       },
     ),

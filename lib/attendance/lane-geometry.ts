@@ -1,7 +1,7 @@
 import { formatClock, HOUR, MINUTE } from '@sro/domain';
 import type { Span } from './night';
 
-/** Whole hours of the store's clock, in epoch ms. */
+/** From and to a half hour of the store's clock, in epoch ms. */
 export interface Axis {
   from: number;
   to: number;
@@ -13,15 +13,21 @@ const LEAD = 10 * MINUTE;
 const LABEL_WIDTH = 46;
 const THINNEST_BAR = 3;
 
-function hourStart(at: number, timezone: string): number {
-  const minute = Number(formatClock(at, timezone).slice(3));
-  return at - (at % MINUTE) - minute * MINUTE;
+const HALF_HOUR = HOUR / 2;
+
+/** The last time that the store's clock stood at a multiple of `step`, which is an hour at most. */
+function floorTo(step: number, at: number, timezone: string): number {
+  const pastTheHour = Number(formatClock(at, timezone).slice(3)) * MINUTE + (at % MINUTE);
+  return at - (pastTheHour % step);
 }
 
-/** It grows by whole hours, so the lanes keep their scale from one minute to the next. */
+/** It grows by half hours, so the lanes keep their scale from one minute to the next. */
 export function axisFor(extent: Axis, timezone: string): Axis {
-  const from = hourStart(extent.from, timezone);
-  return { from, to: Math.max(from + SHORTEST_AXIS, hourStart(extent.to + LEAD, timezone) + HOUR) };
+  const from = floorTo(HALF_HOUR, extent.from, timezone);
+  return {
+    from,
+    to: Math.max(from + SHORTEST_AXIS, floorTo(HALF_HOUR, extent.to + LEAD, timezone) + HALF_HOUR),
+  };
 }
 
 export function xOf(axis: Axis, width: number, at: number): number {
@@ -36,10 +42,11 @@ export interface HourMark {
 }
 
 export function hourMarks(axis: Axis, width: number, timezone: string): HourMark[] {
-  const hours = Math.floor((axis.to - axis.from) / HOUR);
+  const first = floorTo(HOUR, axis.from + HALF_HOUR, timezone);
+  const hours = Math.floor((axis.to - first) / HOUR);
   const every = Math.ceil((LABEL_WIDTH * (axis.to - axis.from)) / HOUR / width);
   return Array.from({ length: hours + 1 }, (_, hour) => {
-    const at = axis.from + hour * HOUR;
+    const at = first + hour * HOUR;
     return { x: xOf(axis, width, at), label: hour % every === 0 ? formatClock(at, timezone) : null };
   });
 }

@@ -33,6 +33,7 @@ const USUAL_TAG = 76;
 const WIDEST_TAG = 104;
 /** When nothing fits, the board scrolls, and its tags need not be the smallest. */
 const SCROLLING_TAG = 68;
+const PHONE_AIR = 0.25;
 const MOST_ABREAST = 6;
 /** A long scroll is easier to follow with a team to a line. */
 const MOST_TO_PACK = 120;
@@ -59,8 +60,9 @@ export function tagBox({ shape, rowPitch }: RailLayout, card: RailCard, index: n
 export function stackedLayout(teamSizes: readonly number[], width: number): RailLayout {
   const inner = width - 2 * PADDING;
   const perRow = tagsAlong(inner, tagShape(SCROLLING_TAG));
-  let shape = tagShape(WIDEST_TAG);
-  while (railWidth(perRow, shape) > inner && shape.width > NARROWEST_TAG) shape = tagShape(shape.width - 1);
+  let shape = tagShape(WIDEST_TAG, PHONE_AIR);
+  while (railWidth(perRow, shape) > inner && shape.width > NARROWEST_TAG)
+    shape = tagShape(shape.width - 1, PHONE_AIR);
   const rowPitch = rowPitchOf(shape);
   const along = railWidth(perRow, shape);
 
@@ -124,10 +126,12 @@ function shelve(teamSizes: readonly number[], width: number, shape: TagShape, ab
   return lowest.at(-1) ?? [];
 }
 
-function place(shelves: Shelf[], shape: TagShape, width: number, height: number): RailLayout {
+function place(shelves: Shelf[], tight: TagShape, width: number, height: number): RailLayout {
+  const airy = [1, 0.75, 0.5, 0.25].map((air) => tagShape(tight.width, air));
+  const shape = airy.find((each) => heightOf(shelves, each) <= height) ?? tight;
   const rowPitch = rowPitchOf(shape);
   const spare = Math.max(0, height - heightOf(shelves, shape));
-  const stretch = Math.min(shape.width, Math.floor(spare / shelves.length));
+  const stretch = Math.min(1.5 * shape.width, Math.floor(spare / shelves.length));
   const cards: RailCard[] = [];
   let y = 0;
   for (const shelf of shelves) {

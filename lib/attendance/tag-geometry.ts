@@ -6,6 +6,7 @@ export const SMALLEST_TYPE = 11;
 /** One tag's measures. `y` runs from the top of its box, where the hook sits on the rail. */
 export interface TagShape {
   width: number;
+  air: number;
   height: number;
   /** From one tag's left edge to the next one's. */
   pitch: number;
@@ -19,6 +20,8 @@ export interface TagShape {
   eyeletY: number;
   nameY: number;
   nameSize: number;
+  /** For a long name, which may take two lines. */
+  smallNameSize: number;
   dialY: number;
   dialRadius: number;
   dialStroke: number;
@@ -30,27 +33,30 @@ export interface TagShape {
 /** The body's lower edge keeps this clear for its shadow. */
 export const TAG_SHADOW = 3;
 
-export function tagShape(width: number): TagShape {
-  const scaled = (share: number): number => Math.round(width * share);
+/** `air`, from 0 to 1, lengthens the tag where there is height to spare. */
+export function tagShape(width: number, air = 0): TagShape {
+  const scaled = (share: number, extra = 0): number => Math.round(width * (share + extra * air));
   const railY = 6;
-  const top = railY + scaled(0.1);
-  const nameY = top + scaled(0.35);
-  const dialRadius = scaled(0.255);
-  const dialStroke = Math.max(3, scaled(0.055));
-  const dialY = nameY + Math.max(15, scaled(0.2)) + dialRadius;
-  const captionSize = Math.max(SMALLEST_TYPE, scaled(0.165));
-  const captionY = dialY + dialRadius + scaled(0.07) + Math.round(captionSize / 2) + 1;
+  const top = railY + scaled(0.1, 0.09);
+  const nameY = top + scaled(0.35, 0.05);
+  const dialRadius = scaled(0.27, 0.06);
+  const dialStroke = Math.max(3, scaled(0.05, 0.01));
+  const dialY = nameY + Math.max(13, scaled(0.19, 0.05)) + dialRadius;
+  const captionSize = Math.max(SMALLEST_TYPE, scaled(0.165, 0.02));
+  const captionY = dialY + dialRadius + scaled(0.06, 0.05) + Math.round(captionSize / 2) + 1;
   return {
     width,
-    height: captionY + Math.round(captionSize / 2) + scaled(0.09) + TAG_SHADOW,
+    air,
+    height: captionY + Math.round(captionSize / 2) + scaled(0.09, 0.06) + TAG_SHADOW,
     pitch: width + Math.max(6, scaled(0.11)),
     railY,
     top,
     shoulder: top + scaled(0.2),
-    offBottom: nameY + Math.max(32, scaled(0.46)),
+    offBottom: nameY + Math.max(32, scaled(0.46, 0.08)),
     eyeletY: top + scaled(0.085),
     nameY,
-    nameSize: Math.max(14, scaled(0.205)),
+    nameSize: Math.max(14, scaled(0.205, 0.025)),
+    smallNameSize: Math.max(SMALLEST_TYPE, scaled(0.15)),
     dialY,
     dialRadius,
     dialStroke,

@@ -32,6 +32,12 @@ export function tagText(t: TFunction, facts: TagFacts, place: number, pending: b
     .join(', ');
 }
 
+/** Leads often carry the title in their name, as 김 팀장 does, and it is not said twice. */
+export function leadText(t: TFunction, name: string | null): string {
+  if (name === null) return t('attendance.noLead');
+  return /\blead\b|팀장/i.test(name) ? name : t('attendance.lead', { name });
+}
+
 export function countsText(t: TFunction, counts: DutyCounts): string {
   const parts = RING_PARTS.map((part) => t(`attendance.counts.${part}`, { count: counts[part] }));
   return [t('attendance.counts.onDuty', { ...counts }), ...parts].join(', ');
