@@ -49,12 +49,11 @@ export function useZodForm<Input extends FieldValues, Output>(
   const handleSubmit: typeof form.handleSubmit = (onValid, onInvalid) => async (event) => {
     if (submitting.current) return undefined;
     submitting.current = true;
-    return form
-      .handleSubmit(
-        onValid,
-        onInvalid,
-      )(event)
-      .finally(() => (submitting.current = false));
+    try {
+      return await form.handleSubmit(onValid, onInvalid)(event);
+    } finally {
+      submitting.current = false;
+    }
   };
   // react-hook-form changes one object in place, which the React Compiler would take for unchanged.
   return { ...form, handleSubmit, watch: form.watch.bind(null) as typeof form.watch };
