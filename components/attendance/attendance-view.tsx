@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, useBottomSpace, useLayout } from '@/components/ui';
 import { EVERYONE, railsOf, type Filter } from '@/lib/attendance/rails';
 import { useTranslation } from '@/lib/i18n';
-import { useLive, useStore } from '@/lib/store';
+import { useStore } from '@/lib/store';
 import { space } from '@/lib/theme';
 import { AttendanceSheets } from './attendance-sheets';
 import type { Open, Opened } from './open';
@@ -12,6 +12,7 @@ import { PeopleList } from './people-list';
 import { RailsView, SHADOW_ROOM } from './rails-view';
 import { TonightPanel } from './tonight-panel';
 import { Toolbar } from './toolbar';
+import { useCalm } from './use-calm';
 
 interface PeopleProps {
   filter: Filter;
@@ -23,7 +24,7 @@ interface PeopleProps {
 const People = memo(function People({ filter, setFilter, asList, open }: PeopleProps) {
   const { t } = useTranslation();
   const { me } = useStore();
-  const rails = useLive((rows, now) => railsOf(rows, me, now, filter));
+  const rails = useCalm((rows, now) => railsOf(rows, me, now, filter));
   const isFiltered = filter.query.trim() !== '' || filter.teamKey !== null;
 
   if (rails.length === 0 && isFiltered) {

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { Tap } from '@/components/ui';
@@ -22,7 +22,10 @@ interface TagProps {
 
 const Tag = memo(function Tag({ id, place, width, air, open }: TagProps) {
   const { t } = useTranslation();
-  const { facts, pending } = useTag(id);
+  const tag = useTag(id);
+  // Deferred as the rails are, so that a new state and a new place show together.
+  const facts = useDeferredValue(tag.facts);
+  const pending = useDeferredValue(tag.pending);
   const isStill = useReducedMotion();
   const [last, setLast] = useState({ state: facts?.state, changes: 0 });
   if (last.state !== facts?.state) setLast({ state: facts?.state, changes: last.changes + 1 });

@@ -1,5 +1,5 @@
 import { formatClock, MINUTE } from '@sro/domain';
-import { Fragment, memo, type ReactNode } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Tap, Text } from '@/components/ui';
@@ -85,11 +85,12 @@ export const LaneRow = memo(function LaneRow({ personId, night, frame, top, open
   const { t } = useTranslation();
   const { timezone } = useStore().store;
   const { axis, inset, left, width, height } = frame;
-  const lane = useLive((rows, now) => {
+  const latest = useLive((rows, now) => {
     const { name, shifts, stays } = laneOf(rows, personId, night, now);
     const minute = now - (now % MINUTE);
     return { name, shifts: barsOf(shifts, axis, width, minute), stays: barsOf(stays, axis, width, minute) };
   });
+  const lane = useDeferredValue(latest);
   const y = height / 2;
   const clock = (at: number | null) =>
     at === null ? t('attendance.tonight.now') : formatClock(at, timezone);

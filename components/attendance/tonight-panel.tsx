@@ -7,10 +7,11 @@ import { lanesOf, pastNight, tonightOf, type Night } from '@/lib/attendance/nigh
 import type { Filter } from '@/lib/attendance/rails';
 import { useTranslation } from '@/lib/i18n';
 import { dateLabel } from '@/lib/i18n/dates';
-import { useDay, useLive, useStore } from '@/lib/store';
+import { useDay, useStore } from '@/lib/store';
 import { colors, space } from '@/lib/theme';
 import { LanesView } from './lanes-view';
 import type { Open } from './open';
+import { useCalm } from './use-calm';
 
 interface PanelProps {
   filter: Filter;
@@ -34,7 +35,7 @@ function Key() {
 function NightLanes({ night, filter, open }: PanelProps & { night: Night }) {
   const { t } = useTranslation();
   const { me, store } = useStore();
-  const { groups, axis } = useLive((rows, now) => {
+  const { groups, axis } = useCalm((rows, now) => {
     const lanes = lanesOf(rows, me, night, now, filter);
     return { groups: lanes.groups, axis: lanes.extent && axisFor(lanes.extent, store.timezone) };
   });
@@ -64,7 +65,7 @@ function PastLanes({ date, ...panel }: PanelProps & { date: string }) {
 /** A lane for each person who works tonight, or who worked on a day that is picked. */
 export const TonightPanel = memo(function TonightPanel(panel: PanelProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const tonight = useLive(tonightOf);
+  const tonight = useCalm(tonightOf);
   const [picked, setPicked] = useState<string | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const past = picked !== null && picked < tonight.first ? picked : null;

@@ -2,9 +2,11 @@ import {
   businessDateOf,
   compareNames,
   isOverlong,
+  later,
   matchesName,
   roomLabelOf,
   storeOf,
+  toInstant,
   toMs,
   type Assignment,
   type BusinessDate,
@@ -25,9 +27,11 @@ export interface Night {
 
 type Timed = Shift | Assignment;
 
+const isOpen = (row: Timed): boolean => row.endAt === null && !('forgotten' in row && row.forgotten);
+
 /** Open, and not for so long that its end was probably forgotten. */
 function isRunning(row: Timed, now: number): boolean {
-  return row.endAt === null && !('forgotten' in row && row.forgotten) && !isOverlong(row.startAt, now);
+  return isOpen(row) && !isOverlong(row.startAt, now);
 }
 
 /** The day's start hour ends nobody's night: it lasts until the last of its people has left. */
@@ -48,18 +52,22 @@ const isDated = (row: Timed, night: Night): boolean =>
   row.businessDate >= night.first && row.businessDate <= night.last;
 const byStart = (a: Timed, b: Timed): number => toMs(a.startAt) - toMs(b.startAt);
 
+function isShown(row: Timed, night: Night): boolean {
+  if ('voidReason' in row && row.voidReason !== null) return false;
+  return isDated(row, night) || (night.live && isOpen(row));
+}
+
 export function shiftsOf(rows: Rows, personId: string, night: Night): Shift[] {
   return rows
     .held('shifts', 'staffProfileId', personId)
-    .filter((shift) => isDated(shift, night) || (night.live && shift.endAt === null && !shift.forgotten))
+    .filter((shift) => isShown(shift, night))
     .sort(byStart);
 }
 
 export function staysOf(rows: Rows, personId: string, night: Night): Assignment[] {
   return rows
     .held('assignments', 'staffProfileId', personId)
-    .filter((stay) => stay.voidReason === null)
-    .filter((stay) => isDated(stay, night) || (night.live && stay.endAt === null))
+    .filter((stay) => isShown(stay, night))
     .sort(byStart);
 }
 
@@ -108,18 +116,25 @@ export interface Lanes {
 
 /** Everyone who worked that night, under the team that they last worked for. */
 export function lanesOf(rows: Rows, me: Membership, night: Night, now: number, filter: Filter): Lanes {
-  const groups = new Map<string, { name: string | null; people: StaffProfile[] }>();
-  let [from, to] = night.live ? [now, now] : [Infinity, -Infinity];
+  const watched = new Set(
+    [null, ...rows.all('teams')].filter((team) => watchesTeam(me, team)).map((team) => team?.id ?? null),
+  );
+  const latestOf = new Map<string, Timed>();
+  let [from, to] = night.live ? [toInstant(now), toInstant(now)] : ['9999', ''];
+  for (const row of [...rows.all('assignments'), ...rows.all('shifts')]) {
+    if (!isShown(row, night) || !watched.has(row.teamId)) continue;
+    if (isDated(row, night) && row.startAt < from) from = row.startAt;
+    to = later(to, row.endAt ?? (!night.live && isRunning(row, now) ? toInstant(now) : row.startAt));
+    // A shift goes with a person to their new team, and a stay does not.
+    const other = latestOf.get(row.staffProfileId);
+    if (!other || !('forgotten' in other) || row.startAt > other.startAt)
+      latestOf.set(row.staffProfileId, row);
+  }
 
+  const groups = new Map<string, { name: string | null; people: StaffProfile[] }>();
   for (const person of rows.all('staff_profiles')) {
-    const shifts = shiftsOf(rows, person.id, night);
-    const worked = [...staysOf(rows, person.id, night), ...shifts];
-    const latest = worked.findLast((row) => watchesTeam(me, rows.get('teams', row.teamId)));
+    const latest = latestOf.get(person.id);
     if (!latest) continue;
-    for (const row of worked) {
-      if (isDated(row, night)) from = Math.min(from, toMs(row.startAt));
-      to = Math.max(to, isRunning(row, now) ? now : toMs(row.endAt ?? row.startAt));
-    }
     const key = latest.teamId ?? NO_TEAM;
     if (filter.teamKey !== null && filter.teamKey !== key) continue;
     if (filter.query !== '' && !matchesName(person.displayName, filter.query)) continue;
@@ -135,6 +150,6 @@ export function lanesOf(rows: Rows, me: Membership, night: Night, now: number, f
         (a, b) =>
           Number(a.name === null) - Number(b.name === null) || compareNames(a.name ?? '', b.name ?? ''),
       ),
-    extent: groups.size > 0 ? { from, to } : null,
+    extent: groups.size > 0 ? { from: toMs(from), to: toMs(to) } : null,
   };
 }
