@@ -50,7 +50,8 @@ export function useZodForm<Input extends FieldValues, Output>(
     if (submitting.current) return undefined;
     submitting.current = true;
     try {
-      return await form.handleSubmit(onValid, onInvalid)(event);
+      await form.handleSubmit(onValid, onInvalid)(event);
+      return undefined;
     } finally {
       submitting.current = false;
     }

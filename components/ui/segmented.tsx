@@ -7,7 +7,7 @@ import { Text } from './text';
 interface SegmentedProps<T extends string> {
   options: readonly { value: T; label: string }[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   label?: string;
   /** For the crimson header. */
   onDark?: boolean;
