@@ -6,3 +6,8 @@ const NAMESPACE = '5f0c7c1e-7a53-4b0e-9d0a-3d6f2b8e41c7';
 export function derivedId(...parts: string[]): string {
   return v5(parts.join('\n'), NAMESPACE);
 }
+
+/** Derived ids are UUIDs of version 5, and random ones of version 4. */
+export function isDerivedId(id: string): boolean {
+  return id[14] === '5';
+}

@@ -4,6 +4,7 @@ export { defaultRateOf, findOverlap, openStayOf, staysIn, staysSince } from './a
 export { foundStore, storeFields, type NewStore } from './actions/stores';
 export { personName, roomLabelOf, type Span } from './actions/checks';
 export type { Action, OpContext } from './actions/define';
+export * from './chat';
 export * from './draft';
 export * from './fields';
 export * from './ids';

@@ -10,6 +10,11 @@ import { roomSessions } from './actions/room-sessions';
 import { rooms } from './actions/rooms';
 import { stores } from './actions/stores';
 import { teams } from './actions/teams';
+import { chatRooms } from './chat/chat-rooms';
+import { messages, reactions } from './chat/messages';
+import { blocks, reports } from './chat/moderation';
+import { quickRequests } from './chat/quick-requests';
+import { keepStandingChats } from './chat/standing-chats';
 import { Draft, type RowChange } from './draft';
 import type { Instant, Role } from './fields';
 import { refusal, refuse, Refused, type Refusal } from './refusals';
@@ -29,10 +34,16 @@ export const ACTIONS = {
   assignments,
   queue_entries: queueEntries,
   day_closes: dayCloses,
+  chat_rooms: chatRooms,
+  messages,
+  reactions,
+  blocks,
+  reports,
+  quick_requests: quickRequests,
 };
 
 /** Rules that keep derived rows in step. Each runs after every write, and sees what that write changed. */
-const FOLLOW_UPS: ((draft: Draft) => void)[] = [];
+const FOLLOW_UPS: ((draft: Draft) => void)[] = [keepStandingChats];
 
 type Actions = typeof ACTIONS;
 export type OpTable = keyof Actions;

@@ -45,6 +45,15 @@ export const REFUSALS = {
   open_assignments: 'Staff are still in rooms: {{names}}.',
   totals_changed: 'The totals have changed since this draft was shown.',
 
+  no_chat: 'This chat does not exist, or you are not in it.',
+  no_message: 'This message does not exist, or you are not in its chat.',
+  chat_members: 'A direct chat needs one other person, and a group at least one.',
+  blocked: 'You cannot start a chat with {{name}}.',
+  block_self: 'You cannot block yourself.',
+  empty_message: 'The message is empty.',
+  no_media: 'The file has not been uploaded.',
+  voice_too_long: 'A voice message can be up to 5 minutes long.',
+
   last_owner: 'The last owner cannot be demoted or removed.',
   not_a_member: '{{name}} is no longer a member.',
   already_member: 'Already a member',

@@ -1,11 +1,8 @@
 import { z } from 'zod';
+import { chatRowSchemas } from './chat/tables';
+import { base, date, id, instant } from './columns';
 import { roleField } from './fields';
 
-// These schemas describe stored rows. What a client may send is declared with each action.
-const id = z.guid();
-const instant = z.iso.datetime();
-const date = z.iso.date();
-const base = { id, updatedAt: instant };
 const terms = {
   blockMinutes: z.int(),
   pricePerBlock: z.int(),
@@ -147,6 +144,7 @@ export const rowSchemas = {
     confirmedAt: instant,
     reopenReason: z.string().nullable(),
   }),
+  ...chatRowSchemas,
 };
 
 export type TableName = keyof typeof rowSchemas;
@@ -170,4 +168,12 @@ export type DayClose = Row<'day_closes'>;
 export type Terms = Pick<RateTable, keyof typeof terms>;
 
 /** Tables whose changes stay out of the audit log. */
-export const UNAUDITED_TABLES: readonly TableName[] = [];
+export const UNAUDITED_TABLES: readonly TableName[] = [
+  'chat_rooms',
+  'chat_members',
+  'messages',
+  'reactions',
+  'blocks',
+  'reports',
+  'media',
+];

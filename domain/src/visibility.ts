@@ -1,3 +1,4 @@
+import { isRecent } from './chat/chats';
 import { isManager } from './fields';
 import type { RowRef, Rows } from './rows';
 import type { Assignment, Field, Membership, Row, TableName } from './tables';
@@ -23,7 +24,10 @@ const EVERYONE = 'all';
 const MANAGER = 'manager';
 const SALES = 'sales';
 
-function tag(kind: 'member' | 'person' | 'lead' | 'handler', id: string | null | undefined): string[] {
+function tag(
+  kind: 'member' | 'person' | 'lead' | 'handler' | 'chat',
+  id: string | null | undefined,
+): string[] {
   return id ? [`${kind}:${id}`] : [];
 }
 
@@ -35,11 +39,15 @@ export function viewerOf(rows: Rows, member: Membership): Viewer {
   if (member.role === 'team_lead') {
     tags.push(...rows.by('teams', 'leadMembershipId', member.id).flatMap((team) => tag('lead', team.id)));
   }
-  return { member, tags: new Set(member.active ? tags : []), blocked: new Set() };
+  tags.push(
+    ...rows.held('chat_members', 'membershipId', member.id).flatMap((seat) => tag('chat', seat.roomId)),
+  );
+  const blocked = rows.held('blocks', 'blockerId', member.id).map((block) => block.blockedId);
+  return { member, tags: new Set(member.active ? tags : []), blocked: new Set(blocked) };
 }
 
 /** The tables that `viewerOf` reads: a viewer stays the same until one of them changes. */
-export const VIEWER_TABLES: readonly TableName[] = ['memberships', 'teams'];
+export const VIEWER_TABLES: readonly TableName[] = ['memberships', 'teams', 'chat_members', 'blocks'];
 
 interface Readers<T extends TableName> {
   audience(row: Row<T>, rows: Rows, window: Window): Audience;
@@ -127,6 +135,33 @@ const READERS: { [T in TableName]: Readers<T> } = {
       { table: 'staff_profiles', id: stay.staffProfileId },
     ],
   },
+  chat_rooms: {
+    audience: (room) => ({ full: tag('chat', room.id) }),
+    affects: (room, rows) =>
+      rows
+        .held('messages', 'roomId', room.id)
+        .filter((message) => isRecent(room, message))
+        .map(({ id }) => ({ table: 'messages', id })),
+  },
+  chat_members: { audience: (seat) => ({ full: tag('chat', seat.roomId) }) },
+  messages: {
+    audience: (message) => ({ full: tag('chat', message.roomId), author: message.senderId }),
+    affects: (message, rows) =>
+      rows.held('reactions', 'messageId', message.id).map(({ id }) => ({ table: 'reactions', id })),
+  },
+  reactions: {
+    audience: (reaction) => ({ full: tag('chat', reaction.roomId), author: reaction.membershipId }),
+  },
+  blocks: { audience: (block) => ({ full: tag('member', block.blockerId) }) },
+  reports: {
+    audience: (report) => ({ full: [MANAGER, ...tag('member', report.reporterId)], author: report.senderId }),
+  },
+  quick_requests: {
+    audience: (request) => ({
+      full: [MANAGER, ...tag('member', request.senderId), ...tag('lead', request.teamId)],
+    }),
+  },
+  media: { audience: (media) => ({ full: tag('member', media.uploaderId) }) },
 };
 
 /** The audience of stays turned round, for sums over more rows than memory holds: a stay matches any one part. */

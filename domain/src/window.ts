@@ -1,3 +1,4 @@
+import { isRecent } from './chat/chats';
 import type { BusinessDate } from './fields';
 import { storeOf, type Rows } from './rows';
 import type { Row, RoomSession, TableName } from './tables';
@@ -36,6 +37,11 @@ const CURRENT: Currency = {
     isSessionCurrent(rows.peek('room_sessions', stay.sessionId), window),
   queue_entries: (entry, window) => entry.status === 'waiting' || entry.businessDate >= window.firstDay,
   day_closes: (close, window) => close.businessDate >= addDays(window.today, -1),
+  messages: (message, _, rows) => isRecent(rows.peek('chat_rooms', message.roomId), message),
+  reactions: ({ roomId, messageId }, _, rows) =>
+    isRecent(rows.peek('chat_rooms', roomId), rows.peek('messages', messageId)),
+  quick_requests: (request, window) => request.status === 'open' || request.businessDate >= window.firstDay,
+  media: (media, window) => media.businessDate >= window.firstDay,
 };
 
 /** Whether the table has old rows that `/state` leaves out. */

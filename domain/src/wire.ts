@@ -73,6 +73,7 @@ export interface Notice {
   body: string;
   chatRoomId: string;
   messageId: string;
+  cause: 'request' | 'mention' | 'direct' | 'message';
 }
 
 export type Frame =
