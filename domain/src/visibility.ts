@@ -1,5 +1,6 @@
 import { isRecent } from './chat/chats';
 import { isManager } from './fields';
+import type { JournalEntry } from './journal';
 import type { RowRef, Rows } from './rows';
 import type { Assignment, Field, Membership, Row, TableName } from './tables';
 import { isCurrent, type Window } from './window';
@@ -46,8 +47,11 @@ export function viewerOf(rows: Rows, member: Membership): Viewer {
   return { member, tags: new Set(member.active ? tags : []), blocked: new Set(blocked) };
 }
 
-/** The tables that `viewerOf` reads: a viewer stays the same until one of them changes. */
-export const VIEWER_TABLES: readonly TableName[] = ['memberships', 'teams', 'chat_members', 'blocks'];
+/** Whether the entry touches what `viewerOf` reads. A read mark that moves does not. */
+export function changesViewers({ table, kind, row }: JournalEntry): boolean {
+  if (table === 'chat_members') return kind === 'created' || row === null;
+  return table === 'memberships' || table === 'teams' || table === 'blocks';
+}
 
 interface Readers<T extends TableName> {
   audience(row: Row<T>, rows: Rows, window: Window): Audience;

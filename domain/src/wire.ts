@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Message, Reaction } from './chat/tables';
 import { idField, instantField } from './fields';
 import type { Refusal } from './refusals';
 import { TABLES, type Row, type TableName } from './tables';
@@ -68,12 +69,19 @@ export const cursorSchema = z.object({
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
-export interface Notice {
+export interface Notice extends Pick<Message, 'kind' | 'request'> {
   title: string;
   body: string;
   chatRoomId: string;
   messageId: string;
   cause: 'request' | 'mention' | 'direct' | 'message';
+}
+
+/** A page of a chat's history, newest first, with the reactions to those messages. */
+export interface MessagePage {
+  rows: Message[];
+  next: string | null;
+  reactions: Reaction[];
 }
 
 export type Frame =

@@ -1,4 +1,5 @@
 import { createAccounts, type Accounts } from './accounts';
+import { notifyOfMessages } from './chat/notify';
 import type { Config } from './config';
 import type { Database } from './database';
 import { createPresence, type Presence } from './reports/presence';
@@ -22,5 +23,6 @@ export async function createServices(
 ): Promise<Services> {
   const accounts = await createAccounts(config, database, now);
   const stores = await createStores(database, now);
+  stores.onCommit((commit) => notifyOfMessages(commit, now()));
   return { config, database, now, accounts, stores, presence: createPresence(database.pool, now) };
 }

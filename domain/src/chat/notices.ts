@@ -39,6 +39,8 @@ export function noticeFor(rows: Rows, viewer: Viewer, message: Message, now: num
     body: [...text].slice(0, PREVIEW_LETTERS).join(''),
     chatRoomId: room.id,
     messageId: message.id,
+    kind: message.kind,
+    request: message.request,
     cause: causeOf(room, message, member),
   };
 }

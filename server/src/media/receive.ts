@@ -1,10 +1,9 @@
 import { cleanLine, MAX_FILE_BYTES, MAX_VOICE_MS, REFUSALS, type FileFacts } from '@sro/domain';
 import type { FastifyRequest } from 'fastify';
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { HttpError } from '../http/errors';
+import { syncPath } from '../sync-path';
 import { durationOf, isPhoto, thumbnailOf, typeOf } from './inspect';
 
 const NAME_LETTERS = 120;
@@ -26,7 +25,8 @@ async function streamTo(request: FastifyRequest, path: string): Promise<{ name: 
     if (part.type === 'field') fields.set(part.fieldname, String(part.value));
     else if (part.fieldname !== 'file' || file) part.file.resume();
     else {
-      await pipeline(part.file, createWriteStream(path, { flush: true, mode: 0o600 }));
+      await writeFile(path, part.file, { flush: true, mode: 0o600 });
+      if (!part.file.readableEnded) throw new Error('it ended early');
       file = { name: part.filename ?? '', truncated: part.file.truncated };
     }
   }
@@ -65,16 +65,9 @@ export async function receiveFile(request: FastifyRequest, dataDir: string, key:
       await writeFile(draft, thumbnail, { flush: true, mode: 0o600 });
       await rename(draft, thumbnailPath(dataDir, key));
     }
-    await syncFolder(folder);
+    syncPath(folder);
     return { name, mimeType, size, durationMs };
   } finally {
     await rm(draft, { force: true });
   }
-}
-
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot sync a folder, and its renames do not need it.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
 }

@@ -17,6 +17,8 @@ interface Subscriber extends Cursor {
   outlet: Outlet;
   /** Waits to be caught up from its own cursor, and gets no commits until then. */
   behind: boolean;
+  /** Has had its first delta. What it catches up on by that one happened before it came, and notifies nobody. */
+  settled?: boolean;
 }
 
 /** Sends each of a store's sockets its own share of every commit, as an unbroken chain of deltas. */
@@ -63,7 +65,8 @@ export class Feed {
   notify(membershipId: string, notice: Notice): void {
     const frame: Frame = { type: 'notify', ...notice };
     for (const subscriber of this.subscribers) {
-      if (subscriber.membershipId === membershipId) subscriber.outlet.send(JSON.stringify(frame));
+      if (subscriber.settled && subscriber.membershipId === membershipId)
+        subscriber.outlet.send(JSON.stringify(frame));
     }
   }
 
@@ -96,7 +99,7 @@ export class Feed {
         return { members, since: snapshot.head.clock, scope: reader.scope };
       });
       if (!next) return this.drop(subscriber, SOCKET_NOT_A_MEMBER);
-      Object.assign(subscriber, { since: next.since, scope: next.scope, behind: false });
+      Object.assign(subscriber, { since: next.since, scope: next.scope, behind: false, settled: true });
       subscriber.outlet.send(`{"type":"delta",${next.members}}`);
     };
     turns.enqueue(task).catch(() => this.drop(subscriber, TRY_AGAIN_LATER));

@@ -2,6 +2,7 @@ import {
   addDays,
   DAY,
   hasHistory,
+  RECENT_MESSAGES,
   RowSet,
   TABLES,
   toInstant,
@@ -21,6 +22,12 @@ const OPEN_SESSIONS = 'select id from room_sessions where store_id = $1 and chec
 const ANYONE = 'staff_profile_id = any(array(select id from staff_profiles where store_id = $1))';
 /** Ended since the start of yesterday in UTC, which is the mirror's `horizon`. */
 const RECENT = `${ANYONE} and end_at >= $2::date::timestamp at time zone 'UTC'`;
+const CHAT_TAILS = `array(
+  select tail.id from chat_rooms room, lateral (
+    (select id from messages where store_id = $1 and room_id = room.id order by seq desc limit ${RECENT_MESSAGES})
+    union all select room.pinned_message_id
+  ) tail where room.store_id = $1
+)`;
 
 /**
  * What is loaded of each table that has history: the rows that meet any one condition, where `$2` is
@@ -32,6 +39,10 @@ const LOADED: { [T in TableName]?: string[] } = {
   assignments: [DATED, RECENT, `session_id = any(array(${OPEN_SESSIONS}))`],
   queue_entries: [DATED, `status = 'waiting'`],
   day_closes: [DATED],
+  messages: [`id = any(${CHAT_TAILS})`],
+  reactions: [`message_id = any(${CHAT_TAILS})`],
+  quick_requests: [DATED, `status = 'open'`],
+  media: [DATED],
 };
 
 /** Look-ups of history beyond this many rows make the mirror load afresh. */

@@ -1,4 +1,4 @@
-import { viewerOf, VIEWER_TABLES, type JournalEntry, type Viewer } from '@sro/domain';
+import { changesViewers, viewerOf, type JournalEntry, type Viewer } from '@sro/domain';
 import { createHash } from 'node:crypto';
 import type { Head } from './head';
 import type { Mirror } from './mirror';
@@ -20,7 +20,7 @@ export class Snapshot {
 
   advance(head: Head, entries: JournalEntry[]): void {
     for (const { table, id, row } of entries) this.rows.memory.put(table, id, row);
-    if (head.epoch !== this.head.epoch || entries.some(({ table }) => VIEWER_TABLES.includes(table))) {
+    if (head.epoch !== this.head.epoch || entries.some(changesViewers)) {
       this.readers.clear();
     }
     this.head = head;

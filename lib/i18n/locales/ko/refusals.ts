@@ -47,6 +47,15 @@ export const refusals: Translation<typeof english> = {
   open_assignments: '아직 룸에 있는 직원이 있습니다: {{names}}',
   totals_changed: '초안을 표시한 뒤 합계가 바뀌었습니다.',
 
+  no_chat: '없는 채팅방이거나 참여 중인 채팅방이 아닙니다.',
+  no_message: '없는 메시지이거나 참여 중인 채팅방의 메시지가 아닙니다.',
+  chat_members: '1:1 채팅은 상대 한 명, 그룹 채팅은 한 명 이상이 필요합니다.',
+  blocked: '{{name}} 님과는 채팅을 시작할 수 없습니다.',
+  block_self: '자신은 차단할 수 없습니다.',
+  empty_message: '메시지가 비어 있습니다.',
+  no_media: '파일이 업로드되지 않았습니다.',
+  voice_too_long: '음성 메시지는 5분까지 보낼 수 있습니다.',
+
   last_owner: '마지막 대표는 역할을 바꾸거나 내보낼 수 없습니다.',
   not_a_member: '{{name}} 님은 더 이상 멤버가 아닙니다.',
   already_member: '이미 멤버입니다',
