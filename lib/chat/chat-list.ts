@@ -1,0 +1,36 @@
+import { chatTitle, compareNames, RECENT_MESSAGES, type ChatRoom, type Message, type Rows } from '@sro/domain';
+
+export interface ChatLine extends Pick<ChatRoom, 'id' | 'kind'> {
+  title: string;
+  latest: Message | undefined;
+  unread: number;
+  /** All of the latest messages are unread, and so are some before them. */
+  moreUnread: boolean;
+}
+
+/** The store's chat, then the others by their latest message. Only the latest messages count, so devices agree. */
+export function chatLines(rows: Rows, myId: string): ChatLine[] {
+  const lines = rows.held('chat_members', 'membershipId', myId).flatMap(({ roomId, lastReadSeq }) => {
+    const room = rows.get('chat_rooms', roomId);
+    if (!room || (room.lastSeq === 0 && rows.get('teams', room.teamId)?.archived)) return [];
+    const recent = rows
+      .held('messages', 'roomId', roomId)
+      .filter(({ seq }) => seq > room.lastSeq - RECENT_MESSAGES)
+      .sort((a, b) => b.seq - a.seq);
+    const unread = recent.filter(({ seq, senderId }) => seq > lastReadSeq && senderId !== myId).length;
+    const moreUnread = unread === RECENT_MESSAGES && room.lastSeq - lastReadSeq > unread;
+    const title = chatTitle(rows, room, myId);
+    return { id: roomId, kind: room.kind, title, latest: recent[0], unread, moreUnread };
+  });
+  const timeOf = ({ latest }: ChatLine): number => (latest ? Date.parse(latest.updatedAt) : 0);
+  return lines.sort(
+    (a, b) =>
+      Number(b.kind === 'store') - Number(a.kind === 'store') ||
+      timeOf(b) - timeOf(a) ||
+      compareNames(a.title, b.title),
+  );
+}
+
+export function unreadTotal(rows: Rows, myId: string): number {
+  return chatLines(rows, myId).reduce((sum, line) => sum + line.unread, 0);
+}
