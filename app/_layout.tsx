@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ChatServices } from '@/components/chat/chat-services';
+import { RequestBanner } from '@/components/requests/request-list';
 import { RootStack } from '@/components/shell/root-stack';
 import { SyncBanner } from '@/components/sync/sync-banner';
 import { ErrorState, Screen } from '@/components/ui';
@@ -18,6 +20,13 @@ import { colors } from '@/lib/theme';
 
 void SplashScreen.preventAutoHideAsync();
 watchForUpdates();
+
+const BANNERS = (
+  <>
+    <RequestBanner />
+    <SyncBanner />
+  </>
+);
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
@@ -38,7 +47,8 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={styles.page}>
       <StatusBar style="dark" />
       <AppProvider>
-        <HeaderBanner value={<SyncBanner />}>{prepared && <RootStack />}</HeaderBanner>
+        <HeaderBanner value={BANNERS}>{prepared && <RootStack />}</HeaderBanner>
+        {prepared && <ChatServices />}
         <RootLayer />
       </AppProvider>
     </GestureHandlerRootView>

@@ -7,7 +7,9 @@ import { useRows } from '@/lib/store';
 
 export default function BlockedPeopleScreen(): ReactNode {
   const { t } = useTranslation();
-  const blocks = useRows((rows) => rows.all('blocks').map(({ id, blockedId }) => ({ id, name: memberName(rows, blockedId) })));
+  const blocks = useRows((rows) =>
+    rows.all('blocks').map(({ id, blockedId }) => ({ id, name: memberName(rows, blockedId) })),
+  );
   return (
     <Screen header={<Header back title={t('chat.blocking.title')} />}>
       {blocks.length === 0 ? (

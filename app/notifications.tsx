@@ -3,7 +3,11 @@ import { Button, Choice, Header, Notice, Screen, Text } from '@/components/ui';
 import { chooseNoticeLevel, NOTICE_LEVELS, noticeLevel } from '@/lib/chat/push-gateway';
 import { useTranslation } from '@/lib/i18n';
 import { watchForeground } from '@/lib/platform/foreground';
-import { askToNotify, notificationPermission, type NotificationPermission } from '@/lib/platform/notifications';
+import {
+  askToNotify,
+  notificationPermission,
+  type NotificationPermission,
+} from '@/lib/platform/notifications';
 import { openSystemSettings } from '@/lib/platform/system-settings';
 import { useStore } from '@/lib/store';
 import { useObservable } from '@/lib/use-observable';
@@ -23,7 +27,11 @@ export default function NotificationsScreen(): ReactNode {
   return (
     <Screen width="form" header={<Header back title={t('chat.notifications.title')} />}>
       {permission && (
-        <Notice tone={permission === 'granted' ? 'green' : 'amber'} icon="bell" text={t(`chat.notifications.${permission}`)} />
+        <Notice
+          tone={permission === 'granted' ? 'green' : 'amber'}
+          icon="bell"
+          text={t(`chat.notifications.${permission}`)}
+        />
       )}
       {permission === 'undetermined' && (
         <Button label={t('chat.notifications.allow')} onPress={() => askToNotify().then(setPermission)} />

@@ -4,7 +4,8 @@ import { TabBar } from '@/components/shell/tab-bar';
 import { TABS } from '@/components/shell/tabs';
 import { UnderTabBar } from '@/components/ui/screen';
 import { TABS_BY_ROLE } from '@/lib/account/access';
-import { useStore } from '@/lib/store';
+import { unreadTotal } from '@/lib/chat/chat-list';
+import { useRows, useStore } from '@/lib/store';
 
 const ChosenTab = createContext<string | undefined>(undefined);
 
@@ -14,7 +15,9 @@ function WhileChosen({ tab, children }: { tab: string; children: ReactNode }) {
 }
 
 export default function TabsLayout(): ReactNode {
-  const allowed: readonly string[] = TABS_BY_ROLE[useStore().me.role];
+  const { me } = useStore();
+  const allowed: readonly string[] = TABS_BY_ROLE[me.role];
+  const unread = useRows((rows) => unreadTotal(rows, me.id));
   return (
     <UnderTabBar value>
       <Tabs
@@ -26,6 +29,7 @@ export default function TabsLayout(): ReactNode {
         tabBar={({ state, navigation }) => (
           <TabBar
             routes={state.routeNames}
+            badges={{ chat: unread }}
             active={state.routes[state.index]?.name}
             onSelect={(name) => navigation.navigate(name)}
           />

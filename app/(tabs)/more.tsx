@@ -6,6 +6,7 @@ import { LANGUAGE_OPTIONS } from '@/components/account/languages';
 import { PasswordSheet } from '@/components/account/password-sheet';
 import { ProfileCard } from '@/components/account/profile-card';
 import { StoreList } from '@/components/account/store-list';
+import { ChatSettings } from '@/components/chat/chat-settings';
 import { Card, CountBadge, Header, ListRow, Screen, Section, Sheet, Text } from '@/components/ui';
 import { useSignOut } from '@/lib/account/use-sign-out';
 import { useTranslation } from '@/lib/i18n';
@@ -57,6 +58,7 @@ export default function MoreScreen(): ReactNode {
           />
         </Card>
       </Section>
+      <ChatSettings />
       <Section title={t('account.more.account')}>
         <Card list>
           <ListRow

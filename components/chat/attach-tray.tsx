@@ -40,10 +40,21 @@ export function AttachTray({ attach }: { attach: Attach }): ReactNode {
     else setTake(takeOf(recorder));
   }
 
-  if (take) return <VoiceRecorder take={take} onSend={(file) => send(file, 'voice')} onClose={() => setTake(undefined)} />;
+  if (take)
+    return (
+      <VoiceRecorder take={take} onSend={(file) => send(file, 'voice')} onClose={() => setTake(undefined)} />
+    );
 
   const choice = (icon: IconName, label: string, run: () => unknown) => (
-    <Button compact variant="secondary" icon={icon} label={label} disabled={busy} onPress={run} style={styles.choice} />
+    <Button
+      compact
+      variant="secondary"
+      icon={icon}
+      label={label}
+      disabled={busy}
+      onPress={run}
+      style={styles.choice}
+    />
   );
   return (
     <View style={styles.tray}>
@@ -52,7 +63,9 @@ export function AttachTray({ attach }: { attach: Attach }): ReactNode {
       {hasCamera() && choice('camera', t('chat.media.takePhoto'), () => shoot('image').catch(failed))}
       {hasCamera() && choice('video', t('chat.media.recordVideo'), () => shoot('video').catch(failed))}
       {choice('mic', t('chat.media.recordVoice'), () => record().catch(failed))}
-      {shot && <CameraSheet shot={shot} onShot={(file) => send(file, shot)} onClose={() => setShot(undefined)} />}
+      {shot && (
+        <CameraSheet shot={shot} onShot={(file) => send(file, shot)} onClose={() => setShot(undefined)} />
+      )}
     </View>
   );
 }

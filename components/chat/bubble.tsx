@@ -10,7 +10,11 @@ interface BubbleProps {
 }
 
 export function Bubble({ mine, marked, children }: BubbleProps): ReactNode {
-  return <View style={[styles.bubble, mine ? styles.mine : styles.theirs, marked && styles.marked]}>{children}</View>;
+  return (
+    <View style={[styles.bubble, mine ? styles.mine : styles.theirs, marked && styles.marked]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -31,7 +31,12 @@ export function CameraSheet({ shot, onShot, onClose }: CameraSheetProps): ReactN
 
   const button =
     shot === 'video' && phase === 'shooting' ? (
-      <Button variant="danger" icon="square" label={t('chat.media.stop')} onPress={() => shutter.current?.stop()} />
+      <Button
+        variant="danger"
+        icon="square"
+        label={t('chat.media.stop')}
+        onPress={() => shutter.current?.stop()}
+      />
     ) : (
       <Button icon="camera" label={title} busy={phase !== 'ready'} onPress={shoot} />
     );

@@ -39,7 +39,9 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
   const list = useRef<MessageListHandle>(null);
   const title = useRows((rows) => chatTitle(rows, room, me.id));
   const others = useRows((rows) => othersIn(rows, id, me.id));
-  const blockId = useRows((rows) => (kind === 'direct' && others[0] ? blockOf(rows, me.id, others[0].id)?.id : undefined));
+  const blockId = useRows((rows) =>
+    kind === 'direct' && others[0] ? blockOf(rows, me.id, others[0].id)?.id : undefined,
+  );
   const feed = useConversation(id);
   const query = useAfterPause(cleanLine(search ?? ''));
   const searching = search !== null;
@@ -74,7 +76,12 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
             label={t(searching ? 'chat.search.close' : 'chat.search.label')}
             onPress={() => setSearch(searching ? null : '')}
           />
-          <IconButton icon="users" color="white" label={t('chat.members')} onPress={() => setListingMembers(true)} />
+          <IconButton
+            icon="users"
+            color="white"
+            label={t('chat.members')}
+            onPress={() => setListingMembers(true)}
+          />
         </>
       }
     />
@@ -90,11 +97,22 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
     <Screen bleed scroll={false} header={header} footer={footer}>
       <View style={[styles.top, { paddingHorizontal: gutter }]}>
         {searching ? (
-          <SearchField autoFocus maxLength={100} label={t('chat.search.label')} value={search} onChangeText={setSearch} />
+          <SearchField
+            autoFocus
+            maxLength={100}
+            label={t('chat.search.label')}
+            value={search}
+            onChangeText={setSearch}
+          />
         ) : (
           <PinnedBar room={room} />
         )}
-        {blockId && <Notice text={t('chat.blocking.notice', { name: title })} right={<UnblockButton compact blockId={blockId} />} />}
+        {blockId && (
+          <Notice
+            text={t('chat.blocking.notice', { name: title })}
+            right={<UnblockButton compact blockId={blockId} />}
+          />
+        )}
       </View>
       {query ? (
         <SearchResults roomId={id} query={query} onMenu={setMenuFor} />

@@ -16,7 +16,9 @@ export function ChatRow({ line }: { line: ChatLine }): ReactNode {
   const { id, kind, title, latest, unread, moreUnread } = line;
   const { t, i18n } = useTranslation();
   const { store, now } = useStore();
-  const sender = useRows((rows) => (latest && kind !== 'direct' ? `${memberName(rows, latest.senderId)}: ` : ''));
+  const sender = useRows((rows) =>
+    latest && kind !== 'direct' ? `${memberName(rows, latest.senderId)}: ` : '',
+  );
   const timeOf = (at: string) =>
     businessDateOf(at, store) === businessDateOf(now(), store)
       ? formatClock(at, store.timezone)

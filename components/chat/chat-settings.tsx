@@ -13,8 +13,16 @@ export function ChatSettings(): ReactNode {
   return (
     <Section title={t('common.tabs.chat')}>
       <Card list>
-        <ListRow icon="bell" title={t('chat.notifications.title')} onPress={() => router.navigate('/notifications')} />
-        <ListRow icon="slash" title={t('chat.blocking.title')} onPress={() => router.navigate('/blocked-people')} />
+        <ListRow
+          icon="bell"
+          title={t('chat.notifications.title')}
+          onPress={() => router.navigate('/notifications')}
+        />
+        <ListRow
+          icon="slash"
+          title={t('chat.blocking.title')}
+          onPress={() => router.navigate('/blocked-people')}
+        />
         {isManager(me.role) && (
           <ListRow
             icon="flag"

@@ -1,4 +1,12 @@
-import { bodyField, intent, MAX_MESSAGE_LETTERS, memberName, othersIn, type Membership, type Message } from '@sro/domain';
+import {
+  bodyField,
+  intent,
+  MAX_MESSAGE_LETTERS,
+  memberName,
+  othersIn,
+  type Membership,
+  type Message,
+} from '@sro/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Button, IconButton, ListRow, Notice } from '@/components/ui';
@@ -47,7 +55,12 @@ export function Composer({ roomId, replyTo, onEndReply, onSent }: ComposerProps)
   async function send() {
     if (!sendable) return;
     setText('');
-    const message = { roomId, body: text, replyToId: replyTo?.id, mentions: mentionsIn(text, people, pickedIds) };
+    const message = {
+      roomId,
+      body: text,
+      replyToId: replyTo?.id,
+      mentions: mentionsIn(text, people, pickedIds),
+    };
     const { ok } = await act(intent('messages', 'send', { id: newId(), kind: 'text', ...message }));
     if (!ok) return setText((since) => text + since);
     setPickedIds([]);
@@ -95,7 +108,9 @@ export function Composer({ roomId, replyTo, onEndReply, onSent }: ComposerProps)
           actions={<IconButton icon="x" label={t('chat.message.cancelReply')} onPress={onEndReply} />}
         />
       )}
-      {problem && <Notice tone="crimson" text={problem === 'too_long' ? tooLong : (errorText(problem) ?? '')} />}
+      {problem && (
+        <Notice tone="crimson" text={problem === 'too_long' ? tooLong : (errorText(problem) ?? '')} />
+      )}
       {attaching && <AttachTray attach={attach} />}
       <View style={styles.row}>
         <View style={styles.pill}>
@@ -120,7 +135,15 @@ export function Composer({ roomId, replyTo, onEndReply, onSent }: ComposerProps)
             {...enterKey}
           />
         </View>
-        <IconButton icon="send" color="white" ground="navy" label={t('chat.message.send')} disabled={!sendable} onPress={send} style={styles.send} />
+        <IconButton
+          icon="send"
+          color="white"
+          ground="navy"
+          label={t('chat.message.send')}
+          disabled={!sendable}
+          onPress={send}
+          style={styles.send}
+        />
       </View>
     </>
   );
@@ -140,6 +163,14 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  input: { ...fonts.regular, flex: 1, maxHeight: 132, paddingVertical: 11, fontSize: 16, lineHeight: 22, color: colors.ink },
+  input: {
+    ...fonts.regular,
+    flex: 1,
+    maxHeight: 132,
+    paddingVertical: 11,
+    fontSize: 16,
+    lineHeight: 22,
+    color: colors.ink,
+  },
   send: { width: sizes.control, height: sizes.control, ...shadows.card },
 });

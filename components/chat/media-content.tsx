@@ -28,10 +28,18 @@ function Viewer({ stored, video, onClose }: { stored: Stored; video: boolean; on
     >
       {broken && <Notice text={t('chat.media.unplayable')} />}
       <View style={{ height: height * 0.55 }} testID="media-viewer">
-        {!uri && (isError ? <ErrorState message={t('chat.media.failed')} onRetry={refetch} /> : <LoadingState />)}
+        {!uri &&
+          (isError ? <ErrorState message={t('chat.media.failed')} onRetry={refetch} /> : <LoadingState />)}
         {uri && video && <VideoPlayer uri={uri} onError={onError} />}
         {uri && !video && (
-          <Image source={{ uri }} alt={name} contentFit="contain" cachePolicy="memory" onError={onError} style={styles.fill} />
+          <Image
+            source={{ uri }}
+            alt={name}
+            contentFit="contain"
+            cachePolicy="memory"
+            onError={onError}
+            style={styles.fill}
+          />
         )}
       </View>
     </Sheet>
@@ -44,7 +52,8 @@ function Thumbnail({ stored, onPress }: { stored: Stored; onPress(): void }) {
   return (
     <Tap aria-label={t('chat.media.openPhoto')} onPress={onPress} style={styles.thumbnail}>
       {uri && <Image source={{ uri }} alt="" cachePolicy="memory" style={styles.fill} />}
-      {!uri && (isError ? <Icon name="image" size={32} color="muted" /> : <ActivityIndicator color={colors.navy} />)}
+      {!uri &&
+        (isError ? <Icon name="image" size={32} color="muted" /> : <ActivityIndicator color={colors.navy} />)}
     </Tap>
   );
 }
@@ -61,15 +70,25 @@ export function MediaContent({ kind, stored }: { kind: Message['kind']; stored: 
   if (kind === 'voice' && (family === 'audio' || family === 'video')) return <VoicePlayer stored={stored} />;
   if (kind !== family) {
     const label = t('chat.media.downloadFile', { name: file.name });
-    return <FileLine icon="download" label={label} title={file.name} detail={sizeLabel(file)} onPress={save} />;
+    return (
+      <FileLine icon="download" label={label} title={file.name} detail={sizeLabel(file)} onPress={save} />
+    );
   }
-  const detail = [file.durationMs && durationLabel(file.durationMs), sizeLabel(file)].filter(Boolean).join(' · ');
+  const detail = [file.durationMs && durationLabel(file.durationMs), sizeLabel(file)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       {kind === 'image' ? (
         <Thumbnail stored={stored} onPress={show} />
       ) : (
-        <FileLine icon="video" label={t('chat.media.playVideo')} title={t('chat.message.video')} detail={detail} onPress={show} />
+        <FileLine
+          icon="video"
+          label={t('chat.media.playVideo')}
+          title={t('chat.message.video')}
+          detail={detail}
+          onPress={show}
+        />
       )}
       {open && <Viewer stored={stored} video={kind === 'video'} onClose={() => setOpen(false)} />}
     </>

@@ -30,7 +30,8 @@ export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode 
   const list = useRef<FlashListRef<Message>>(null);
   const place = useRef({ following: true, offset: 0, size: 0 });
   const { messages, status } = feed;
-  const dayOf = (message?: Message) => message && instantDateLabel(message.createdAt, store.timezone, i18n.language, 'full');
+  const dayOf = (message?: Message) =>
+    message && instantDateLabel(message.createdAt, store.timezone, i18n.language, 'full');
 
   function follow() {
     if (place.current.following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });

@@ -29,7 +29,8 @@ export function MessageMenu({ message, onReply, onClose }: MessageMenuProps): Re
     onClose();
   };
   const copy = () => copyText(summary).then(() => showToast({ text: t('common.copied') }));
-  const pin = () => act(intent('chat_rooms', 'pin', { id: message.roomId, messageId: pinned ? null : message.id }));
+  const pin = () =>
+    act(intent('chat_rooms', 'pin', { id: message.roomId, messageId: pinned ? null : message.id }));
   const pinLabel = t(pinned ? 'chat.message.unpin' : 'chat.message.pin');
 
   return (
@@ -39,12 +40,23 @@ export function MessageMenu({ message, onReply, onClose }: MessageMenuProps): Re
       </Text>
       <Reactions messageId={message.id} onPicked={onClose} />
       <Card list>
-        <ListRow icon="corner-up-left" chevron={false} title={t('chat.message.reply')} onPress={closing(() => onReply(message))} />
-        {message.body !== '' && <ListRow icon="copy" chevron={false} title={t('common.copy')} onPress={closing(copy)} />}
+        <ListRow
+          icon="corner-up-left"
+          chevron={false}
+          title={t('chat.message.reply')}
+          onPress={closing(() => onReply(message))}
+        />
+        {message.body !== '' && (
+          <ListRow icon="copy" chevron={false} title={t('common.copy')} onPress={closing(copy)} />
+        )}
         <ListRow icon="bookmark" chevron={false} title={pinLabel} onPress={closing(pin)} />
         {sender && sender.id !== me.id && (
           <>
-            <ListRow icon="user" title={t('chat.message.profile', { name: sender.displayName })} onPress={() => setSheet('profile')} />
+            <ListRow
+              icon="user"
+              title={t('chat.message.profile', { name: sender.displayName })}
+              onPress={() => setSheet('profile')}
+            />
             <ListRow icon="flag" danger title={t('chat.report.action')} onPress={() => setSheet('report')} />
           </>
         )}

@@ -24,7 +24,13 @@ function Quote({ roomId, id }: { roomId: string; id: string }) {
   );
 }
 
-export function MessageRow({ message, onMenu }: { message: Message; onMenu(message: Message): void }): ReactNode {
+export function MessageRow({
+  message,
+  onMenu,
+}: {
+  message: Message;
+  onMenu(message: Message): void;
+}): ReactNode {
   const { id, roomId, senderId, replyToId, mediaKey, file, businessDate, request, body } = message;
   const { t } = useTranslation();
   const { me, store } = useStore();
@@ -64,7 +70,13 @@ export function MessageRow({ message, onMenu }: { message: Message; onMenu(messa
             </View>
           </Bubble>
         </Pressable>
-        <IconButton icon="more-horizontal" size={18} color="muted" label={t('chat.message.options')} onPress={openMenu} />
+        <IconButton
+          icon="more-horizontal"
+          size={18}
+          color="muted"
+          label={t('chat.message.options')}
+          onPress={openMenu}
+        />
       </View>
       <Reactions messageId={id} />
     </View>

@@ -16,7 +16,11 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
     .filter(({ id, active }) => active && id !== me.id)
     .filter(({ id, displayName }) => picked.includes(id) || matchesName(displayName, query))
     .sort((a, b) => compareNames(a.displayName, b.displayName))
-    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: t(`common.roles.${role}`) }));
+    .map(({ id, displayName, role }) => ({
+      value: id,
+      label: displayName,
+      detail: t(`common.roles.${role}`),
+    }));
 
   async function start() {
     setBusy(true);
@@ -24,7 +28,8 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
     setBusy(false);
   }
 
-  const label = picked.length > 1 ? t('chat.new.startGroup', { count: picked.length + 1 }) : t('chat.new.start');
+  const label =
+    picked.length > 1 ? t('chat.new.startGroup', { count: picked.length + 1 }) : t('chat.new.start');
   return (
     <Sheet
       title={t('chat.new.title')}
@@ -33,7 +38,13 @@ export function NewChatSheet({ onClose }: { onClose(): void }): ReactNode {
       footer={<Button label={label} disabled={picked.length === 0} busy={busy} onPress={start} />}
     >
       <SearchField label={t('chat.new.search')} value={query} onChangeText={setQuery} />
-      <MultiChoice hideLabel label={t('chat.members')} options={options} value={picked} onChange={setPicked} />
+      <MultiChoice
+        hideLabel
+        label={t('chat.members')}
+        options={options}
+        value={picked}
+        onChange={setPicked}
+      />
       {options.length === 0 && <Text color="muted">{t('chat.new.nobody')}</Text>}
     </Sheet>
   );

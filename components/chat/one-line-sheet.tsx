@@ -17,7 +17,14 @@ interface OneLineSheetProps {
 }
 
 /** Asks for one line of text, and sends the op that it completes. */
-export function OneLineSheet({ label, field, submitLabel, intentOf, onSent, ...sheet }: OneLineSheetProps): ReactNode {
+export function OneLineSheet({
+  label,
+  field,
+  submitLabel,
+  intentOf,
+  onSent,
+  ...sheet
+}: OneLineSheetProps): ReactNode {
   const { act } = useStore();
   const { control, handleSubmit, formState } = useZodForm(z.object({ text: field }), { text: '' });
   const submit = handleSubmit(async ({ text }) => (await act(intentOf(text))).ok && onSent());

@@ -40,7 +40,11 @@ export function PinnedBar({ room }: { room: ChatRoom }): ReactNode {
           footer={<Button variant="secondary" label={t('chat.message.unpin')} onPress={unpin} />}
         >
           {mediaKey && file && <MediaContent kind={kind} stored={{ mediaKey, file }} />}
-          {businessDate ? <ReportCard date={businessDate} /> : <Text selectable>{summaryOf(t, message)}</Text>}
+          {businessDate ? (
+            <ReportCard date={businessDate} />
+          ) : (
+            <Text selectable>{summaryOf(t, message)}</Text>
+          )}
         </Sheet>
       )}
     </>

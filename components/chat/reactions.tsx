@@ -31,7 +31,13 @@ export function Reactions({ messageId, onPicked }: ReactionsProps): ReactNode {
       {emojis.map((emoji) => {
         const { count, mineId } = tallies.find((tally) => tally.emoji === emoji) ?? {};
         return (
-          <Tap key={emoji} role="checkbox" aria-checked={!!mineId} onPress={() => toggle(emoji, mineId)} style={styles.target}>
+          <Tap
+            key={emoji}
+            role="checkbox"
+            aria-checked={!!mineId}
+            onPress={() => toggle(emoji, mineId)}
+            style={styles.target}
+          >
             <View style={[styles.pill, onPicked && styles.large, !!mineId && styles.mine]}>
               <Text variant={onPicked ? 'figure' : 'tag'} color="navy">
                 {onPicked ? emoji : `${emoji} ${count}`}

@@ -42,7 +42,9 @@ export function ShareToChat({ date }: { date: BusinessDate }): ReactNode {
   const { t } = useTranslation();
   const { me, act, newId } = useStore();
   const [open, setOpen] = useState(false);
-  const chats = useRows((rows) => chatLines(rows, me.id).filter(({ kind }) => kind === 'team' || kind === 'store'));
+  const chats = useRows((rows) =>
+    chatLines(rows, me.id).filter(({ kind }) => kind === 'team' || kind === 'store'),
+  );
 
   async function share({ id: roomId, title }: ChatLine) {
     setOpen(false);
@@ -58,7 +60,12 @@ export function ShareToChat({ date }: { date: BusinessDate }): ReactNode {
       {open && (
         <Sheet title={t('chat.card.share')} onClose={() => setOpen(false)}>
           {chats.map((chat) => (
-            <ListRow key={chat.id} title={chat.title} subtitle={t(`chat.kinds.${chat.kind}`)} onPress={() => share(chat)} />
+            <ListRow
+              key={chat.id}
+              title={chat.title}
+              subtitle={t(`chat.kinds.${chat.kind}`)}
+              onPress={() => share(chat)}
+            />
           ))}
         </Sheet>
       )}

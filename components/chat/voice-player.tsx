@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { useMedia, type Stored } from '@/lib/chat/use-media';
 import { durationLabel, sizeLabel } from '@/lib/chat/words';
-import { t, useTranslation } from '@/lib/i18n';
+import { i18n, useTranslation } from '@/lib/i18n';
 import { observable } from '@/lib/observable';
 import { playSound } from '@/lib/platform/player';
 import { showToast } from '@/lib/toast';
@@ -19,7 +19,7 @@ function usePosition(uri: string | undefined): number {
     if (!uri) return;
     const end = () => void (sounding.get()?.uri === uri && sounding.set(null));
     const playback = playSound(uri, { onProgress: setPosition, onEnd: end }).catch(() => {
-      showToast({ tone: 'error', text: t('chat.media.unplayable') });
+      showToast({ tone: 'error', text: i18n.t('chat.media.unplayable') });
       end();
     });
     return () => {
@@ -32,7 +32,7 @@ function usePosition(uri: string | undefined): number {
 
 export function VoicePlayer({ stored }: { stored: Stored }): ReactNode {
   const { mediaKey, file } = stored;
-  const words = useTranslation().t;
+  const { t } = useTranslation();
   const media = useMedia(stored);
   const current = useObservable(sounding);
   const playing = current?.mediaKey === mediaKey;
@@ -48,12 +48,12 @@ export function VoicePlayer({ stored }: { stored: Stored }): ReactNode {
     <View style={styles.row}>
       <FileLine
         icon={playing ? 'square' : 'play'}
-        label={words(playing ? 'chat.media.stop' : 'chat.media.play')}
-        title={words('chat.message.voice')}
+        label={t(playing ? 'chat.media.stop' : 'chat.media.play')}
+        title={t('chat.message.voice')}
         detail={playing ? `${durationLabel(position)} / ${length}` : length}
         onPress={toggle}
       />
-      <IconButton icon="download" size={18} label={words('chat.media.download')} onPress={media.save} />
+      <IconButton icon="download" size={18} label={t('chat.media.download')} onPress={media.save} />
     </View>
   );
 }

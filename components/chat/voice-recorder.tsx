@@ -52,7 +52,9 @@ export function VoiceRecorder({ take, onSend, onClose }: VoiceRecorderProps): Re
       <IconButton icon="trash-2" color="crimson" label={t('chat.media.discard')} onPress={onClose} />
       <Icon name="mic" color="crimson" />
       <View style={styles.words}>
-        <Text variant="strong">{t(full ? 'chat.media.recorded' : 'chat.media.recording', { time: durationLabel(elapsed) })}</Text>
+        <Text variant="strong">
+          {t(full ? 'chat.media.recorded' : 'chat.media.recording', { time: durationLabel(elapsed) })}
+        </Text>
         {full && <Text variant="caption">{t('refusals.voice_too_long')}</Text>}
       </View>
       <Button compact icon="send" label={t('chat.message.send')} onPress={send} />

@@ -1,4 +1,11 @@
-import { formatClock, intent, line, MAX_NOTE_LETTERS, type QuickRequest, type RequestType } from '@sro/domain';
+import {
+  formatClock,
+  intent,
+  line,
+  MAX_NOTE_LETTERS,
+  type QuickRequest,
+  type RequestType,
+} from '@sro/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OneLineSheet } from '@/components/chat/one-line-sheet';
@@ -39,23 +46,42 @@ export function QuickRequests(): ReactNode {
   const { t } = useTranslation();
   const { me, act, newId, now } = useStore();
   const [asking, setAsking] = useState(false);
-  const sent = useRows((rows) => rows.held('quick_requests', 'senderId', me.id).sort(byAge).reverse().slice(0, MOST_SHOWN));
-  const request = (type: RequestType, note?: string) => intent('quick_requests', 'create', { id: newId(), type, note });
+  const sent = useRows((rows) =>
+    rows.held('quick_requests', 'senderId', me.id).sort(byAge).reverse().slice(0, MOST_SHOWN),
+  );
+  const request = (type: RequestType, note?: string) =>
+    intent('quick_requests', 'create', { id: newId(), type, note });
   const close = () => setAsking(false);
 
   function send(type: RequestType) {
     const [last] = sent;
-    const repeated = last?.type === type && last.status === 'open' && now() - Date.parse(last.createdAt) < DOUBLE_TAP_MS;
+    const repeated =
+      last?.type === type && last.status === 'open' && now() - Date.parse(last.createdAt) < DOUBLE_TAP_MS;
     if (!repeated) void act(request(type));
   }
 
   return (
     <Section title={t('chat.request.title')}>
       <View style={styles.buttons}>
-        <Button icon="package" label={t('chat.request.types.supplies')} onPress={() => send('supplies')} style={styles.button} />
-        <Button icon="bell" label={t('chat.request.types.call')} onPress={() => send('call')} style={styles.button} />
+        <Button
+          icon="package"
+          label={t('chat.request.types.supplies')}
+          onPress={() => send('supplies')}
+          style={styles.button}
+        />
+        <Button
+          icon="bell"
+          label={t('chat.request.types.call')}
+          onPress={() => send('call')}
+          style={styles.button}
+        />
       </View>
-      <Button variant="secondary" icon="edit-3" label={t('chat.request.types.other')} onPress={() => setAsking(true)} />
+      <Button
+        variant="secondary"
+        icon="edit-3"
+        label={t('chat.request.types.other')}
+        onPress={() => setAsking(true)}
+      />
       {sent.length > 0 && (
         <Card list>
           {sent.map((each) => (

@@ -1,6 +1,7 @@
 import { mayDo, type BusinessDate } from '@sro/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ShareToChat } from '@/components/chat/report-card';
 import { Badge, Button, Card, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { momentLabel } from '@/lib/i18n/moments';
@@ -52,6 +53,7 @@ export function DayCard({ date, total }: { date: BusinessDate; total: number }):
           {!closed && (
             <Button icon="lock" label={t('settlement.close.open')} onPress={() => setSheet('close')} />
           )}
+          {closed && <ShareToChat date={date} />}
           {closed && mayDo(me.role, 'day_closes', 'reopen') && (
             <Button
               variant="secondary"

@@ -35,16 +35,18 @@ export function Badge({ label, tone = 'navy', icon, style }: BadgeProps): ReactN
 
 interface CountBadgeProps {
   count: number;
+  /** There are more than were counted. */
+  more?: boolean;
   /** White, for crimson and navy grounds; otherwise crimson. */
   onDark?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({ count, onDark, style }: CountBadgeProps): ReactNode {
+export function CountBadge({ count, more, onDark, style }: CountBadgeProps): ReactNode {
   return (
     <View style={[styles.count, { backgroundColor: onDark ? tones.white.ground : tones.white.ink }, style]}>
       <Text variant="tag" color={onDark ? 'crimson' : 'white'}>
-        {count > 99 ? '99+' : count}
+        {count > 99 ? '99+' : `${count}${more ? '+' : ''}`}
       </Text>
     </View>
   );

@@ -26,6 +26,7 @@ export const AUDIENCES: Record<string, Audience> = {
   'join-store': 'account',
   '(tabs)': 'member',
   'audit-log': 'manager',
+  'reported-messages': 'manager',
   'settings/index': 'manager',
   'settings/rooms': 'manager',
   'settings/teams': 'manager',

@@ -1,4 +1,11 @@
-import { chatTitle, compareNames, RECENT_MESSAGES, type ChatRoom, type Message, type Rows } from '@sro/domain';
+import {
+  chatTitle,
+  compareNames,
+  RECENT_MESSAGES,
+  type ChatRoom,
+  type Message,
+  type Rows,
+} from '@sro/domain';
 
 export interface ChatLine extends Pick<ChatRoom, 'id' | 'kind'> {
   title: string;

@@ -13,7 +13,8 @@ export function conversationOf(rows: Rows, roomId: string, pagedTo = Infinity): 
 }
 
 export function readCount(rows: Rows, { roomId, seq, senderId }: Message): number {
-  return seatsIn(rows, roomId).filter((seat) => seat.membershipId !== senderId && seat.lastReadSeq >= seq).length;
+  return seatsIn(rows, roomId).filter((seat) => seat.membershipId !== senderId && seat.lastReadSeq >= seq)
+    .length;
 }
 
 export interface Tally {

@@ -1,6 +1,7 @@
 import { answersFor, requestRecipients, type Membership, type QuickRequest, type Rows } from '@sro/domain';
 
-export const byAge = (a: QuickRequest, b: QuickRequest): number => Date.parse(a.createdAt) - Date.parse(b.createdAt);
+export const byAge = (a: QuickRequest, b: QuickRequest): number =>
+  Date.parse(a.createdAt) - Date.parse(b.createdAt);
 
 /** The open requests that this member may mark as done, oldest first. */
 export function openRequests(rows: Rows, me: Membership): QuickRequest[] {

@@ -10,7 +10,8 @@ const STALL_MS = 45_000;
 /** What a queued message knows of its file, which is kept under the message's id. */
 export type Attachment = { id: string; roomId: string; kind: MediaKind; name: string; size: number };
 
-export const attachmentOf = (record: OpRecord): Attachment | undefined => record.attachment as Attachment | undefined;
+export const attachmentOf = (record: OpRecord): Attachment | undefined =>
+  record.attachment as Attachment | undefined;
 
 /** The upload under way. The lane sends one at a time. */
 export const activeUpload = observable<{ id: string; percent: number; abort(): void } | null>(null);
@@ -60,7 +61,8 @@ export function createUploader(api: Api): Uploader {
 
 /** Deletes a queued file once the server has accepted its message, or the message is discarded. */
 export function tidyUploads(engine: Engine): () => void {
-  const filesOf = (records: readonly OpRecord[]): string[] => records.flatMap((it) => attachmentOf(it)?.id ?? []);
+  const filesOf = (records: readonly OpRecord[]): string[] =>
+    records.flatMap((it) => attachmentOf(it)?.id ?? []);
   let records = engine.records();
   let kept = filesOf(records);
   function tidy(): void {

@@ -19,7 +19,10 @@ export const chatOnScreen = observable<string | null>(null);
 async function present(notice: Notice): Promise<void> {
   const seen = chatOnScreen.get() === notice.chatRoomId && AppState.currentState === 'active';
   if (seen || !isWanted(notice, noticeLevel.get())) return;
-  const body = summaryOf(t, { ...notice, body: ['image', 'video', 'voice'].includes(notice.kind) ? '' : notice.body });
+  const body = summaryOf(t, {
+    ...notice,
+    body: ['image', 'video', 'voice'].includes(notice.kind) ? '' : notice.body,
+  });
   if (await showNotification({ ...notice, body }).catch(() => false)) return;
   const text = `${notice.title}: ${[...body].slice(0, 80).join('')}`;
   const action = { label: t('chat.notifications.open'), run: () => openChat(notice.chatRoomId) };

@@ -17,8 +17,10 @@ function changesOf({ rows, reactions }: Omit<MessagePage, 'next'>): Change[] {
 
 export function useConversation(roomId: string): MessageFeed {
   const { api } = useStore();
-  // A chat that the server has not confirmed yet has no history to ask for.
-  const enabled = useRows((rows) => (rows.get('chat_rooms', roomId)?.lastSeq ?? 0) > conversationOf(rows, roomId).length);
+  // A chat that is held whole has no history to ask for.
+  const enabled = useRows(
+    (rows) => (rows.get('chat_rooms', roomId)?.lastSeq ?? 0) > conversationOf(rows, roomId).length,
+  );
   const [needed, setNeeded] = useState(enabled);
   if (enabled && !needed) setNeeded(true);
   const { next, ...load } = useHistory(
@@ -61,7 +63,9 @@ export function useSearch(roomId: string, q: string): MessageFeed {
     getNextPageParam: (page) => page.next,
   });
   const onDevice = useRows((rows) =>
-    conversationOf(rows, roomId, 0).filter(({ body, file }) => compact(body + (file?.name ?? '')).includes(compact(q))),
+    conversationOf(rows, roomId, 0).filter(({ body, file }) =>
+      compact(body + (file?.name ?? '')).includes(compact(q)),
+    ),
   );
   return {
     messages: query.data?.pages.flatMap((page) => page.rows).reverse() ?? (query.isError ? onDevice : []),
@@ -80,7 +84,9 @@ export function useReadMark(roomId: string, onScreen: boolean): void {
   useEffect(() => watchForeground(setAwake), []);
   const messageId = useRows((rows) => {
     const mark = seatOf(rows, roomId, me.id)?.lastReadSeq ?? Infinity;
-    return conversationOf(rows, roomId).filter(({ seq, senderId }) => seq > mark && senderId !== me.id).at(-1)?.id;
+    return conversationOf(rows, roomId)
+      .filter(({ seq, senderId }) => seq > mark && senderId !== me.id)
+      .at(-1)?.id;
   });
   useEffect(() => {
     if (messageId && onScreen && awake) void attempt(intent('chat_rooms', 'read', { id: roomId, messageId }));

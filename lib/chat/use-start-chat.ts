@@ -37,7 +37,10 @@ export function useStartChat(): (memberIds: string[]) => Promise<boolean> {
     if (!(await act(intent('chat_rooms', 'create', { id, kind, memberIds }))).ok) return false;
     // Only the server knows who has blocked this member.
     await answered(engine, id);
-    const record = engine.records().filter(({ payload }) => payload.id === id && payload.action === 'create').at(-1);
+    const record = engine
+      .records()
+      .filter(({ payload }) => payload.id === id && payload.action === 'create')
+      .at(-1);
     if (record?.refusal) {
       toastRefusal({ ok: false, refusal: record.refusal });
       await engine.discard([record.clientId]);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createUploader } from '@/lib/chat/uploader';
 import { defineBackgroundTask } from '@/lib/platform/background-task';
 import { newId } from '@/lib/platform/ids';
 import { defaultServerUrl } from '@/lib/platform/server-address';
@@ -16,6 +17,7 @@ export const deviceSession = createSession({
   channel: tabChannel,
   queryClient: createQueryClient(),
   transport: networkTransport,
+  uploader: createUploader,
   random: Math.random,
   newId,
   defaultServerUrl,

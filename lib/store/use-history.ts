@@ -16,6 +16,8 @@ export interface HistoryLoad {
 }
 
 export interface PagedHistoryLoad extends HistoryLoad {
+  /** The `next` of the last page loaded; undefined before the first. */
+  next: string | null | undefined;
   hasMore: boolean;
   loadingMore: boolean;
   loadMore(): void;
@@ -45,6 +47,7 @@ export function useHistory(
   return {
     status: !enabled ? 'ready' : failed ? 'error' : query.data ? 'ready' : 'loading',
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    next: query.data?.pages.at(-1)?.next,
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),

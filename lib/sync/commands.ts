@@ -54,6 +54,7 @@ export interface CommandHost {
   drainBoard(): Promise<void>;
 }
 
+const MISSING_ROW: RefusalCode[] = ['not_found', 'no_message', 'no_media'];
 const OK = { ok: true } as const;
 const refused = (code: RefusalCode): { ok: false; refusal: Refusal } => ({
   ok: false,
@@ -94,7 +95,7 @@ export function createCommands({ transport, timers, newId }: EngineDeps, host: C
       const record = { ...recordOf(op, at, seq + records.length, trial), attachment: options.attachment };
       const result = play(trial, record, actor);
       // The server may well have a row that this device lacks.
-      if (!result.ok && result.refusal.code !== 'not_found') return result;
+      if (!result.ok && !MISSING_ROW.includes(result.refusal.code)) return result;
       records.push(record);
     }
     return store(records, options.replaces);

@@ -1,10 +1,14 @@
 import type { Query, QueryClient } from '@tanstack/query-core';
-import { RowSet, type Change, type Delta, type RowRef, type Rows } from '@sro/domain';
+import { RowSet, type Change, type Delta, type RowRef, type Rows, type TableName } from '@sro/domain';
 import type { Snapshot } from './disk';
 
 const STATE_KEY = ['confirmed-rows'];
 /** The first part of the key of every query whose answer goes into the history layer. */
 export const HISTORY_KEY = 'history';
+/** That of a downloaded file's query. A stored file never changes, so it is never fetched again. */
+export const DOWNLOAD_KEY = 'download';
+/** Rows of these tables leave the state only by growing old, unless the delta says that they were deleted. */
+const ONLY_AGE: TableName[] = ['messages', 'reactions'];
 
 export type Position = Pick<Delta, 'updatedAt' | 'scope'>;
 
@@ -37,7 +41,8 @@ export function createReplica(client: QueryClient): Replica {
   client.setQueryDefaults(STATE_KEY, { gcTime: Infinity, structuralSharing: false });
   client.removeQueries({ queryKey: STATE_KEY });
   const state = (): State | undefined => client.getQueryData<State>(STATE_KEY);
-  const isAnswer = (query: Query): boolean => query.queryKey[0] !== STATE_KEY[0];
+  const isAnswer = (query: Query): boolean =>
+    query.queryKey[0] !== STATE_KEY[0] && query.queryKey[0] !== DOWNLOAD_KEY;
 
   function refile(refs: RowRef[]): void {
     const confirmed = state()?.rows;
@@ -86,6 +91,10 @@ export function createReplica(client: QueryClient): Replica {
       const confirmed = state()?.rows ?? new Map<string, Change>();
       const replaced = from === null ? [...confirmed.values()] : [];
       if (from === null) confirmed.clear();
+      const aged = changes.flatMap(
+        ({ table, id, row }) => (!row && ONLY_AGE.includes(table) && confirmed.get(rowKey(table, id))) || [],
+      );
+      holdHistory(aged);
       for (const change of changes) {
         if (change.row) confirmed.set(rowKey(change.table, change.id), change);
         else confirmed.delete(rowKey(change.table, change.id));
@@ -100,7 +109,10 @@ export function createReplica(client: QueryClient): Replica {
         // A row that left the state either grew old or left the member's view. Only the server knows which.
         const carried = new Set(older.map(({ table, id }) => rowKey(table, id)));
         const uncovers = ({ table, id, row }: Change): boolean =>
-          !row && Boolean(history.get(rowKey(table, id))?.row) && !carried.has(rowKey(table, id));
+          !row &&
+          !ONLY_AGE.includes(table) &&
+          Boolean(history.get(rowKey(table, id))?.row) &&
+          !carried.has(rowKey(table, id));
         if (changes.some(uncovers)) renewHistory();
       }
       holdHistory(older);

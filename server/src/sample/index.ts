@@ -71,8 +71,9 @@ async function chat({ logins }: SampleStore, dice: Dice, words: Words, clock: Se
   for (const { id: roomId } of changes.filter(({ row }) => row && 'kind' in row && row.kind === 'store')) {
     for (const [index, body] of words.chat.entries()) {
       clock.advance(1);
-      const payload = { action: 'send', id: dice.id(), roomId, kind: 'text', body };
-      await nth(speakers, index).send({ table: 'messages', payload } as unknown as Intent);
+      await nth(speakers, index).send(
+        intent('messages', 'send', { id: dice.id(), roomId, kind: 'text', body }),
+      );
     }
   }
 }

@@ -67,12 +67,18 @@ export const chat = {
     insecure: 'A browser records only over HTTPS. Open the store by its https:// address, or use the app.',
   },
   permission: {
-    camera: { title: 'Camera access is off', why: 'The camera takes the photos and videos that you send in chat.' },
+    camera: {
+      title: 'Camera access is off',
+      why: 'The camera takes the photos and videos that you send in chat.',
+    },
     microphone: {
       title: 'Microphone access is off',
       why: 'The microphone records the voice messages and videos that you send in chat.',
     },
-    library: { title: 'Photo library access is off', why: 'It is needed to save photos and videos from chat.' },
+    library: {
+      title: 'Photo library access is off',
+      why: 'It is needed to save photos and videos from chat.',
+    },
     open: 'Open Settings',
     inBrowser: 'Allow it in Settings for this site, from the icon beside the address.',
   },
@@ -89,7 +95,8 @@ export const chat = {
   blocking: {
     title: 'Blocked people',
     question: 'Block {{name}}?',
-    effect: 'Their messages are hidden from you, and they cannot start a direct chat with you. They are not told.',
+    effect:
+      'Their messages are hidden from you, and they cannot start a direct chat with you. They are not told.',
     notice: 'You blocked {{name}}, so their messages are hidden.',
     empty: 'Nobody is blocked',
     emptyHint: 'Block someone from their profile in a chat.',

@@ -70,8 +70,14 @@ export const chat: Translation<typeof english> = {
   },
   permission: {
     camera: { title: '카메라 권한이 꺼져 있습니다', why: '채팅에 보낼 사진과 동영상을 찍는 데 필요합니다.' },
-    microphone: { title: '마이크 권한이 꺼져 있습니다', why: '채팅에 보낼 음성과 동영상을 녹음하는 데 필요합니다.' },
-    library: { title: '사진 보관함 권한이 꺼져 있습니다', why: '채팅의 사진과 동영상을 저장하는 데 필요합니다.' },
+    microphone: {
+      title: '마이크 권한이 꺼져 있습니다',
+      why: '채팅에 보낼 음성과 동영상을 녹음하는 데 필요합니다.',
+    },
+    library: {
+      title: '사진 보관함 권한이 꺼져 있습니다',
+      why: '채팅의 사진과 동영상을 저장하는 데 필요합니다.',
+    },
     open: '설정 열기',
     inBrowser: '주소 옆 아이콘을 눌러 이 사이트의 설정에서 허용하세요.',
   },
@@ -88,7 +94,8 @@ export const chat: Translation<typeof english> = {
   blocking: {
     title: '차단한 사람',
     question: '{{name}} 님을 차단할까요?',
-    effect: '상대의 메시지가 보이지 않고, 상대는 나와 1:1 채팅을 시작할 수 없습니다. 상대에게는 알리지 않습니다.',
+    effect:
+      '상대의 메시지가 보이지 않고, 상대는 나와 1:1 채팅을 시작할 수 없습니다. 상대에게는 알리지 않습니다.',
     notice: '{{name}} 님을 차단해 메시지가 보이지 않습니다.',
     empty: '차단한 사람이 없습니다',
     emptyHint: '채팅방의 프로필에서 차단할 수 있습니다.',
