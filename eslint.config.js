@@ -59,7 +59,7 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['jest.setup.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],

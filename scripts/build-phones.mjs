@@ -9,5 +9,5 @@ const flags = process.arch === 'x64' || process.platform === 'darwin' ? [] : ['-
 
 await script(async () => {
   await installPackages();
-  for (const platform of ['android', 'ios']) await exportBundle(platform, at('.cache', platform), flags);
+  for (const platform of ['android', 'ios']) await exportBundle(platform, at('.cache', platform), { flags });
 });

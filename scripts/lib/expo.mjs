@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { runTool } from './run.mjs';
 
 /** Exports one platform's production bundle into a folder inside the project, with no network. */
-export function exportBundle(platform, folder, flags = []) {
+export function exportBundle(platform, folder, { flags = [], env } = {}) {
   const workers = String(Math.min(4, availableParallelism()));
   return runTool(
     'expo/bin/cli',
@@ -14,6 +14,7 @@ export function exportBundle(platform, folder, flags = []) {
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DOTENV: '1',
         CI: '1',
+        ...env,
       },
     },
   );
