@@ -62,3 +62,38 @@ test('a tab that is open during an upgrade keeps its files', async () => {
   await page.reload();
   expect(await page.evaluate(() => window.version)).toBe(2);
 });
+
+test('with no network, a new tab shows the store on any route', async () => {
+  const { owner } = await app.createStore({ rooms: 4 });
+  const device = await app.open(owner, { path: '/more' });
+  await device.appIsStored();
+  await device.goOffline();
+  await device.page.close();
+
+  const page = await device.context.newPage();
+  await page.goto('/settings/rooms');
+  await expect(page.getByRole('button', { name: 'Room 4' })).toBeVisible();
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+});
+
+test('a change that is waiting to be sent outlives an upgrade', async () => {
+  const store = await app.createStore({ rooms: 1 });
+  const device = await app.open(store.owner, { path: '/settings/rooms' });
+  const { page } = device;
+  await device.appIsStored();
+  await release(3);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText('A new version is ready.')).toBeVisible();
+
+  await device.goOffline();
+  await page.getByRole('textbox', { name: 'Rooms to add' }).fill('VIP');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Offline – 1 change pending')).toBeVisible();
+  await page.reload();
+  expect(await page.evaluate(() => window.version)).toBe(3);
+  await expect(page.getByText('Offline – 1 change pending')).toBeVisible();
+
+  await device.goOnline();
+  const labels = async () => (await store.rows('rooms')).map((room) => room.label).sort();
+  await expect.poll(labels).toEqual(['1', 'VIP']);
+});
