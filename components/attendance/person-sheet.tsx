@@ -33,6 +33,8 @@ function DutyButtons({ person, facts, go, onClose }: PartProps & { facts: TagFac
   const clocking = useClocking();
   const { stay, state } = facts;
   const clock = (verb: 'clockIn' | 'clockOut') => async () => (await clocking[verb](person.id)) && onClose();
+  // A forgotten shift asks for its real end, since ending it now would record hours that were never worked.
+  const forgottenId = mayClockIn(facts) && person.shiftId;
   return (
     <>
       {mayClockIn(facts) && (
@@ -53,7 +55,7 @@ function DutyButtons({ person, facts, go, onClose }: PartProps & { facts: TagFac
           variant="secondary"
           icon="log-out"
           label={t('attendance.clockOut')}
-          onPress={clock('clockOut')}
+          onPress={forgottenId ? () => go({ kind: 'shift', id: forgottenId }) : clock('clockOut')}
         />
       )}
     </>

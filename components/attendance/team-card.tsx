@@ -1,16 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/ui';
+import { textWidth } from '@/lib/attendance/fit-text';
 import type { Box, RailCard, RailLayout } from '@/lib/attendance/rail-geometry';
 import type { Rail } from '@/lib/attendance/rails';
 import { countsText, leadText } from '@/lib/attendance/words';
 import { useTranslation } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
+import { colors, radius, space, typography } from '@/lib/theme';
 import type { Open } from './open';
 import { TeamRing } from './team-ring';
 
 const RAIL_THICKNESS = 7;
 const WORDS_HEIGHT = 48;
+/** A team's name takes the first of these that it fits in, and otherwise two small lines. */
+const TITLES = ['title', 'heading'] as const;
 const MENU_HEIGHT = 24;
 /** On a deep card the ring stays near the first rails. */
 const TALLEST_HEAD = 420;
@@ -53,9 +56,11 @@ export const TeamHead = memo(function TeamHead(props: TeamHeadProps): ReactNode 
   const name = props.name ?? t('common.noTeam');
   // On a shallow card the ring takes the lead's line.
   const showsLead = props.name !== null && (!isBeside || head.height >= 120);
-  const words = showsLead ? WORDS_HEIGHT + space.xs : 28;
+  const room = isBeside ? head.width - space.md : head.width - 120;
+  const variant = TITLES.find((each) => textWidth(name, typography[each].fontSize, 'serif') <= room);
+  const lines = variant || (isBeside && head.height < 140) ? 1 : 2;
+  const words = (showsLead ? WORDS_HEIGHT + space.xs : 28) + (lines - 1) * space.md;
   const ringSize = isBeside ? Math.min(head.width - 22, head.height - words) : head.height;
-  const isRoomy = !isBeside || head.width >= 115;
 
   const menu = <Icon name="more-horizontal" color="muted" />;
   const content = (
@@ -63,11 +68,7 @@ export const TeamHead = memo(function TeamHead(props: TeamHeadProps): ReactNode 
       {open && isBeside && head.height >= words + ringSize + MENU_HEIGHT && menu}
       <TeamRing counts={counts} size={ringSize} />
       <View style={isBeside ? styles.wordsAbove : styles.wordsAfter}>
-        <Text
-          variant={isRoomy && name.length <= (isBeside ? 9 : 40) ? 'title' : 'heading'}
-          center={isBeside}
-          numberOfLines={1}
-        >
+        <Text variant={variant ?? 'label'} center={isBeside} numberOfLines={lines}>
           {name}
         </Text>
         {showsLead && (

@@ -68,7 +68,9 @@ export function TeamSheet({ teamKey, onClose }: { teamKey: string; onClose(): vo
           {off.length > 0 && (
             <Button
               icon="log-in"
-              label={t('attendance.team.clockInCount', { count: arriving.length })}
+              label={t(arriving.length > 0 ? 'attendance.team.clockInCount' : 'attendance.clockIn', {
+                count: arriving.length,
+              })}
               disabled={arriving.length === 0}
               onPress={async () => (await clocking.clockIn(...arriving)) && onClose()}
             />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, SearchField, Tap, Text, useLayout } from '@/components/ui';
 import { teamCounts, totalCounts } from '@/lib/attendance/counts';
+import { fitLine } from '@/lib/attendance/fit-text';
 import { nextUp, NO_TEAM, type Filter } from '@/lib/attendance/rails';
 import { useTranslation } from '@/lib/i18n';
 import { useLive, useRows, useStore } from '@/lib/store';
@@ -10,6 +11,7 @@ import { colors, radius, sizes, space } from '@/lib/theme';
 import { Legend } from './legend';
 import type { Open } from './open';
 
+const TEAM_LABEL = { width: 120, face: 'serif', size: 14, minSize: 14 } as const;
 const WIDTH_FOR_NEXT_UP = 1240;
 
 function NextUp({ open }: { open: Open }) {
@@ -92,7 +94,7 @@ export function Toolbar(props: ToolbarProps): ReactNode {
               compact
               icon="filter"
               variant={picked ? 'primary' : 'secondary'}
-              label={teamName}
+              label={fitLine(teamName, TEAM_LABEL).lines.join()}
               {...pickTeam}
             />
           ) : (
