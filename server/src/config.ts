@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
@@ -42,10 +42,14 @@ const settings = z.object({
 
 function keptSetupCode(dataDir: string): string {
   const file = join(dataDir, 'setup-code');
-  const kept = existsSync(file) && readFileSync(file, 'utf8').trim();
-  if (kept) return kept;
-  const code = randomBytes(10).toString('hex');
-  writeFileSync(file, `${code}\n`, { mode: 0o600, flush: true });
+  try {
+    // Of processes that start together, the first to create the file decides.
+    writeFileSync(file, `${randomBytes(10).toString('hex')}\n`, { flag: 'wx', mode: 0o600, flush: true });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
+  }
+  const code = readFileSync(file, 'utf8').trim();
+  if (!code) throw new OperatorError(`${file} is empty. Delete it, and a new set-up code will be made.`);
   return code;
 }
 
