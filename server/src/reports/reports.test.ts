@@ -307,3 +307,29 @@ test('bad dates, ranges and ids are refused with their cause', async () => {
     (await ok(owner.api.get<PeriodReport>('/reports/period?from=2025-03-01&to=2026-03-01'))).days,
   ).toHaveLength(366);
 });
+
+test('field case 8: an assignment that arrives after the close counts once, on its day, after a reopen', async () => {
+  const { owner, roomId, hire, close, report } = await venue();
+  const [staffProfileId, sessionId] = [await hire('Mina'), newId()];
+  await owner.send(
+    intent('staff_profiles', 'clock_in', { id: staffProfileId }),
+    intent('room_sessions', 'start', { id: sessionId, roomId, headcount: 2 }),
+  );
+  const offline = intent('assignments', 'assign', {
+    id: newId(),
+    sessionId,
+    staffProfileId,
+    at: clock.minutesAgo(0),
+  });
+  const send = (clientId: string) => owner.api.post('/ops', { clientId, ...offline });
+  clock.advance(40);
+  await close(TODAY);
+  expect(await send(newId())).toMatchObject({ status: 409, body: { code: 'day_closed' } });
+
+  await owner.send(intent('day_closes', 'reopen', { id: newId(), businessDate: TODAY, reason: 'Late work' }));
+  const again = newId();
+  await ok(send(again));
+  await ok(send(again));
+  expect(await report(TODAY)).toMatchObject({ status: 'draft', total: 100_000 });
+  expect(await staysFor(owner)).toMatchObject([{ businessDate: TODAY }]);
+});
