@@ -1,27 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { intent } from '@sro/domain';
 import { expect, test } from 'vitest';
-import { FORMAT } from '../lib/sync/records';
 import { useApp } from './harness';
+import { storeTaps } from './harness/stored-taps';
 
 const app = useApp();
 const ago = (minutes: number) => app.clock.minutesAgo(minutes);
 const button = (within, name) => within.getByRole('button', { name, exact: true });
 const itemOf = (page, text) => page.getByTestId('review-item').filter({ hasText: text });
 
-/** Stores `[intent, subject]` pairs as taps made offline, and opens the app again on the review list. */
 async function reopenWithQueue({ page }, member, taps) {
-  const records = taps.map(([op, subject], seq) => {
-    const fresh = { attempts: 0, state: 'pending', step: 0 };
-    return { v: FORMAT, clientId: randomUUID(), ...op, subject, seq, createdAt: op.payload.at, ...fresh };
-  });
-  await page.evaluate(
-    ([ops, owner]) => {
-      for (const op of ops)
-        localStorage.setItem(`sro:op:${location.origin}|${owner}|${op.clientId}`, JSON.stringify(op));
-    },
-    [records, `${member.userId}|${member.storeId}`],
-  );
+  await storeTaps(page, member, taps);
   await page.goto('/review');
 }
 

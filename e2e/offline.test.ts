@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { intent, MINUTE } from '@sro/domain';
+import { expect, test } from 'vitest';
+import { useApp } from './harness';
+import { storeTaps } from './harness/stored-taps';
+
+const app = useApp();
+const offline = (page) => page.getByText(/^Offline – /).filter({ visible: true });
+const POLL = { timeout: 30_000 };
+
+async function goOfflineWithAppStored(device) {
+  await device.appIsStored();
+  await device.page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.startsWith('sro:rows:')),
+  );
+  await device.goOffline();
+  await expect(offline(device.page)).toHaveText('Offline – 0 changes pending');
+}
+
+/** The owner's device with no network, and Mina's assignment of 45 minutes ago still in its queue. */
+async function reloadWithQueuedAssignment() {
+  const store = await app.createStore();
+  const staffProfileId = await store.addStaff('Mina');
+  const sessionId = await store.startRoom(3, { minutesAgo: 60 });
+  const device = await app.open(store.owner, { path: '/settlement' });
+  await goOfflineWithAppStored(device);
+  const stay = { id: randomUUID(), sessionId, staffProfileId, at: app.clock.minutesAgo(45) };
+  await storeTaps(device.page, store.owner, [
+    [intent('assignments', 'assign', stay), { name: 'Mina', room: '3' }],
+  ]);
+  await device.page.reload();
+  await expect(offline(device.page)).toHaveText('Offline – 1 change pending');
+  return { store, device, stay };
+}
+
+test('a clock-in with no network shows at once, survives a reload, and is sent on reconnect', async () => {
+  const store = await app.createStore();
+  const device = await app.open(await store.addMember('staff', { name: 'Mina' }), { size: 'phone' });
+  const { page } = device;
+  await goOfflineWithAppStored(device);
+  await page.getByRole('button', { name: 'Clock in' }).click();
+  await expect(offline(page)).toHaveText('Offline – 1 change pending');
+
+  await page.reload();
+  const mark = page.getByRole('img', { name: 'Waiting to be sent' });
+  await expect(page.getByRole('button', { name: 'Clock out' })).toBeVisible();
+  await expect(mark).toBeVisible();
+  expect(await store.rows('shifts')).toEqual([]);
+
+  await device.goOnline();
+  await expect(offline(page)).toBeHidden();
+  await expect(mark).toBeHidden();
+  expect(await store.rows('shifts')).toHaveLength(1);
+});
+
+test('after a reload with no network, a queued stay’s amount keeps running by the server’s clock', async () => {
+  const { device } = await reloadWithQueuedAssignment();
+  await expect(device.page.getByText('₩100,000')).toBeVisible();
+  await device.context.clock.setSystemTime(Date.now() + 20 * MINUTE);
+  await expect(device.page.getByText('₩150,000')).toBeVisible();
+});
+
+test('field case 7: a second tab and a lost first answer leave one assignment, audited once', async () => {
+  const { store, device, stay } = await reloadWithQueuedAssignment();
+  const tab = await device.context.newPage();
+  await tab.goto('/settlement');
+  await expect(offline(tab)).toHaveText('Offline – 1 change pending');
+
+  let sends = 0;
+  await device.context.route(/\/ops$/, async (route) => {
+    if (sends++ > 0) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await device.goOnline();
+  for (const page of [device.page, tab]) await expect(offline(page)).toBeHidden();
+  await expect.poll(() => store.rows('assignments'), POLL).toMatchObject([{ id: stay.id, startAt: stay.at }]);
+  expect(sends).toBeGreaterThan(0);
+  for (const page of [device.page, tab]) {
+    await page.goto('/review');
+    await expect(page.getByText('Nothing to review')).toBeVisible();
+  }
+  expect((await store.owner.api.get(`/audit?entityId=${stay.id}`)).body.rows).toHaveLength(1);
+});
