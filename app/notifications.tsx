@@ -1,14 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Button, Choice, Header, Notice, Screen, Text } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { NotificationPrompt } from '@/components/chat/notification-prompt';
+import { Choice, Header, Screen, Text } from '@/components/ui';
 import { chooseNoticeLevel, NOTICE_LEVELS, noticeLevel } from '@/lib/chat/push-gateway';
 import { useTranslation } from '@/lib/i18n';
-import { watchForeground } from '@/lib/platform/foreground';
-import {
-  askToNotify,
-  notificationPermission,
-  type NotificationPermission,
-} from '@/lib/platform/notifications';
-import { openSystemSettings } from '@/lib/platform/system-settings';
 import { useStore } from '@/lib/store';
 import { useObservable } from '@/lib/use-observable';
 
@@ -16,32 +10,9 @@ export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const { me } = useStore();
   const level = useObservable(noticeLevel);
-  const [permission, setPermission] = useState<NotificationPermission>();
-
-  useEffect(() => {
-    const check = () => void notificationPermission().then(setPermission);
-    check();
-    return watchForeground(check);
-  }, []);
-
   return (
     <Screen width="form" header={<Header back title={t('chat.notifications.title')} />}>
-      {permission && (
-        <Notice
-          tone={permission === 'granted' ? 'green' : 'amber'}
-          icon="bell"
-          text={t(`chat.notifications.${permission}`)}
-        />
-      )}
-      {permission === 'undetermined' && (
-        <Button label={t('chat.notifications.allow')} onPress={() => askToNotify().then(setPermission)} />
-      )}
-      {permission === 'denied' &&
-        (openSystemSettings ? (
-          <Button label={t('chat.permission.open')} onPress={openSystemSettings} />
-        ) : (
-          <Text>{t('chat.permission.inBrowser')}</Text>
-        ))}
+      <NotificationPrompt />
       <Choice
         label={t('chat.notifications.level')}
         value={level}

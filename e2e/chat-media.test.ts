@@ -50,7 +50,11 @@ it('sends a photo, a video, a file and a voice message, and opens each in anothe
   const create = { width: 1200, height: 900, channels: 3, background: 'teal' };
   const buffer = await sharp({ create }).png().toBuffer();
   await attach(page, 'Take photo', { name: 'room.png', mimeType: 'image/png', buffer });
-  await eventually(() => button(counter, 'Open photo').locator('img').evaluate((it) => it.naturalWidth)).toBe(640);
+  await eventually(() =>
+    button(counter, 'Open photo')
+      .locator('img')
+      .evaluate((it) => it.naturalWidth),
+  ).toBe(640);
   await button(counter, 'Open photo').click();
   await eventually(() => viewer.locator('img').evaluate((it) => it.naturalWidth)).toBe(1200);
   await button(counter, 'Close').click();
@@ -63,7 +67,10 @@ it('sends a photo, a video, a file and a voice message, and opens each in anothe
 
   const html = '<script>document.title = "ran"</script>';
   await attach(page, 'File', { name: '근무표.html', mimeType: 'text/html', buffer: Buffer.from(html) });
-  const [saved] = await Promise.all([counter.waitForEvent('download'), button(counter, 'Download 근무표.html').click()]);
+  const [saved] = await Promise.all([
+    counter.waitForEvent('download'),
+    button(counter, 'Download 근무표.html').click(),
+  ]);
   expect(await readFile(await saved.path(), 'utf8')).toBe(html);
 
   await button(page, 'Attach').click();
@@ -105,7 +112,11 @@ it('lets an upload that hangs hold up neither a message nor a clock-in, and canc
   const store = await app.createStore();
   const mina = await store.addMember('staff');
   const hall = storeChatId(store.id);
-  const { page } = await app.open(mina, { size: 'phone', path: `/chat/${hall}`, context: { serviceWorkers: 'block' } });
+  const { page } = await app.open(mina, {
+    size: 'phone',
+    path: `/chat/${hall}`,
+    context: { serviceWorkers: 'block' },
+  });
   await page.route('**/media', () => {});
   await attach(page, 'File', { name: 'slow.txt', mimeType: 'text/plain', buffer: Buffer.from('slow') });
   await expect(page.getByTestId('upload')).toContainText('Uploading');

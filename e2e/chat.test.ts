@@ -9,7 +9,8 @@ const button = (page, name) => page.getByRole('button', { name, exact: true }).f
 const input = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
 const message = (page, hasText) => page.getByTestId('message').filter({ hasText });
 const chatTab = (page, name = /^Chat/) => page.getByRole('tab', { name, exact: true });
-const inChat = async (person, id, size = 'phone') => (await app.open(person, { size, path: `/chat/${id}` })).page;
+const inChat = async (person, id, size = 'phone') =>
+  (await app.open(person, { size, path: `/chat/${id}` })).page;
 
 async function write(page, words) {
   await input(page).fill(words);
@@ -29,7 +30,7 @@ async function setUp() {
 
 /** Opens a page whose browser allows notifications, and records those that it is asked to show. */
 async function withNotifications(person) {
-  const { page } = await app.open(person, { size: 'phone' });
+  const { page } = await app.open(person, { size: 'phone', path: '/more' });
   await chatTab(page).waitFor();
   await page.evaluate(() => {
     window.shown = [];
@@ -60,7 +61,6 @@ it('acceptance check 8: a mention notifies staff only while they are clocked in'
   await staff.shown().toEqual(['@Mina on duty']);
   expect((await pageOf(owner, hall)).rows.map((row) => row.mentions)).toEqual([[mina.id], [mina.id]]);
 
-  await staff.page.getByRole('tab', { name: 'More' }).click();
   await button(staff.page, 'Notification settings').click();
   await staff.page.getByRole('radio', { name: /^Mentions/ }).click();
   await say(owner, hall, 'to all');
@@ -101,7 +101,11 @@ it('acceptance check 10: a closed day is shared as a card that shows each reader
   await expect(button(page, 'Confirm')).toBeDisabled();
   await owner.send(intent('room_sessions', 'check_out', { id: session }));
   await button(page, 'Confirm').click();
-  await page.getByRole('dialog').last().getByRole('button', { name: /^Close (the )?day|^Confirm|^Lock/ }).click();
+  await page
+    .getByRole('dialog')
+    .last()
+    .getByRole('button', { name: /^Close (the )?day|^Confirm|^Lock/ })
+    .click();
   await button(page, 'Share to chat').click();
   await page.getByRole('dialog').getByText('Team A').click();
   await button(page, 'Open').click();
@@ -171,7 +175,13 @@ it('field case 19: Enter on a composing syllable sends one whole message', async
   await input(page).fill('안녕하세');
   const keys = await page.context().newCDPSession(page);
   const enter = (type, windowsVirtualKeyCode, more) =>
-    keys.send('Input.dispatchKeyEvent', { type, key: 'Enter', code: 'Enter', windowsVirtualKeyCode, ...more });
+    keys.send('Input.dispatchKeyEvent', {
+      type,
+      key: 'Enter',
+      code: 'Enter',
+      windowsVirtualKeyCode,
+      ...more,
+    });
   await keys.send('Input.imeSetComposition', { text: '요', selectionStart: 1, selectionEnd: 1 });
   await enter('rawKeyDown', 229);
   await keys.send('Input.insertText', { text: '요' });
@@ -185,15 +195,21 @@ it('field case 19: Enter on a composing syllable sends one whole message', async
 
 it('field case 20: search finds old messages inside words, and history pages back with no hole', async () => {
   const { owner, mina, hall } = await setUp();
-  const filler = (from, count) => Array.from({ length: count }, (_, index) => text(hall, `line ${from + index}.`));
+  const filler = (from, count) =>
+    Array.from({ length: count }, (_, index) => text(hall, `line ${from + index}.`));
   await owner.send(...['김미나', '미나2', '얼음이요'].map((body) => text(hall, body)), ...filler(1, 70));
   const page = await inChat(mina, hall);
   const inView = (words) =>
     expect
-      .poll(async () => {
-        const [box, list] = await Promise.all([message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()));
-        return box.y >= list.y - 1 && box.y + box.height <= list.y + list.height + 1;
-      }, { timeout: 30_000 })
+      .poll(
+        async () => {
+          const [box, list] = await Promise.all(
+            [message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()),
+          );
+          return box.y >= list.y - 1 && box.y + box.height <= list.y + list.height + 1;
+        },
+        { timeout: 30_000 },
+      )
       .toBe(true);
   await inView('line 70.');
   for (const op of filler(71, 25)) await owner.send(op);
@@ -202,12 +218,18 @@ it('field case 20: search finds old messages inside words, and history pages bac
   const seen = new Set();
   await page.getByTestId('messages').hover();
   await expect
-    .poll(async () => {
-      for (const words of await page.getByTestId('message').allInnerTexts()) seen.add(/line \d+|미나2|김미나|얼음/.exec(words)?.[0]);
-      await page.mouse.wheel(0, -300);
-      await button(page, 'Earlier messages').evaluateAll(([earlier]) => earlier?.getBoundingClientRect().top > 0 && earlier.click());
-      return seen.size;
-    }, { timeout: 90_000, interval: 100 })
+    .poll(
+      async () => {
+        for (const words of await page.getByTestId('message').allInnerTexts())
+          seen.add(/line \d+|미나2|김미나|얼음/.exec(words)?.[0]);
+        await page.mouse.wheel(0, -300);
+        await button(page, 'Earlier messages').evaluateAll(
+          ([earlier]) => earlier?.getBoundingClientRect().top > 0 && earlier.click(),
+        );
+        return seen.size;
+      },
+      { timeout: 90_000, interval: 100 },
+    )
     .toBe(98);
 
   await button(page, 'Search messages').click();

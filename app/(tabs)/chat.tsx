@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ChatRow } from '@/components/chat/chat-row';
 import { NewChatSheet } from '@/components/chat/new-chat-sheet';
+import { NotificationPrompt } from '@/components/chat/notification-prompt';
 import { RequestList } from '@/components/requests/request-list';
 import { AddButton, Card, Header, Screen } from '@/components/ui';
 import { chatLines } from '@/lib/chat/chat-list';
@@ -23,6 +24,7 @@ export default function ChatListScreen(): ReactNode {
           <ChatRow key={line.id} line={line} />
         ))}
       </Card>
+      <NotificationPrompt brief />
       {starting && <NewChatSheet onClose={() => setStarting(false)} />}
     </Screen>
   );

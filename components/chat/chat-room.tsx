@@ -128,5 +128,5 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.sm, paddingTop: space.sm },
+  top: { zIndex: 1, gap: space.sm, paddingTop: space.sm },
 });

@@ -1,6 +1,6 @@
 import { formatClock, memberName, type Message } from '@sro/domain';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { IconButton, PendingMark, Text } from '@/components/ui';
 import { readCount } from '@/lib/chat/conversation';
 import { useQuoted } from '@/lib/chat/use-messages';
@@ -39,6 +39,16 @@ export function MessageRow({
   const pending = usePending('messages', id);
   const mine = senderId === me.id;
   const openMenu = () => onMenu(message);
+  const held = useRef(false);
+  // A browser would turn the lifting of the finger into a click on the menu that has opened under it.
+  const hold: PressableProps = {
+    onPressIn: () => (held.current = false),
+    onLongPress() {
+      held.current = true;
+      openMenu();
+    },
+    onTouchEnd: (event) => held.current && event.preventDefault(),
+  };
 
   return (
     <View style={[styles.message, mine && styles.mine]} testID="message">
@@ -48,7 +58,7 @@ export function MessageRow({
         </Text>
       )}
       <View style={[styles.line, mine && styles.mirrored]}>
-        <Pressable accessible={false} tabIndex={-1} onLongPress={openMenu} style={styles.hold}>
+        <Pressable accessible={false} tabIndex={-1} {...hold} style={styles.hold}>
           <Bubble mine={mine} marked={!mine && (!!request || message.mentions.includes(me.id))}>
             {replyToId && <Quote roomId={roomId} id={replyToId} />}
             {mediaKey && file && <MediaContent key={id} kind={message.kind} stored={{ mediaKey, file }} />}

@@ -5,7 +5,7 @@ import { Button, Icon, Sheet, Tap, Text } from '@/components/ui';
 import { summaryOf } from '@/lib/chat/words';
 import { useTranslation } from '@/lib/i18n';
 import { useRows, useStore } from '@/lib/store';
-import { colors, radius, sizes, space } from '@/lib/theme';
+import { colors, radius, shadows, sizes, space } from '@/lib/theme';
 import { MediaContent } from './media-content';
 import { ReportCard } from './report-card';
 
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.row,
     backgroundColor: colors.surface,
+    ...shadows.card,
   },
   words: { flex: 1 },
 });

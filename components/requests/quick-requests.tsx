@@ -13,8 +13,9 @@ import { Badge, Button, Card, ListRow, Section } from '@/components/ui';
 import { byAge } from '@/lib/chat/requests';
 import { requestLabel } from '@/lib/chat/words';
 import { useTranslation } from '@/lib/i18n';
-import { usePending, useRows, useStore } from '@/lib/store';
+import { usePending, useRows, useStore, useSyncStatus } from '@/lib/store';
 import { space } from '@/lib/theme';
+import { showToast } from '@/lib/toast';
 
 const MOST_SHOWN = 5;
 const DOUBLE_TAP_MS = 2000;
@@ -45,6 +46,7 @@ function SentRequest({ request }: { request: QuickRequest }) {
 export function QuickRequests(): ReactNode {
   const { t } = useTranslation();
   const { me, act, newId, now } = useStore();
+  const { online } = useSyncStatus();
   const [asking, setAsking] = useState(false);
   const sent = useRows((rows) =>
     rows.held('quick_requests', 'senderId', me.id).sort(byAge).reverse().slice(0, MOST_SHOWN),
@@ -53,11 +55,17 @@ export function QuickRequests(): ReactNode {
     intent('quick_requests', 'create', { id: newId(), type, note });
   const close = () => setAsking(false);
 
+  // On a small phone the list below the buttons is out of sight.
+  function acknowledge() {
+    close();
+    showToast({ text: t(online ? 'chat.request.sent' : 'common.pending') });
+  }
+
   function send(type: RequestType) {
     const [last] = sent;
     const repeated =
       last?.type === type && last.status === 'open' && now() - Date.parse(last.createdAt) < DOUBLE_TAP_MS;
-    if (!repeated) void act(request(type));
+    if (!repeated) void act(request(type)).then(({ ok }) => ok && acknowledge());
   }
 
   return (
@@ -96,7 +104,7 @@ export function QuickRequests(): ReactNode {
           field={noteField}
           submitLabel={t('chat.message.send')}
           intentOf={(note) => request('other', note)}
-          onSent={close}
+          onSent={acknowledge}
           onClose={close}
         />
       )}

@@ -6,6 +6,7 @@ import {
   type Message,
   type Rows,
 } from '@sro/domain';
+import { heldMessages } from './conversation';
 
 export interface ChatLine extends Pick<ChatRoom, 'id' | 'kind'> {
   title: string;
@@ -20,10 +21,7 @@ export function chatLines(rows: Rows, myId: string): ChatLine[] {
   const lines = rows.held('chat_members', 'membershipId', myId).flatMap(({ roomId, lastReadSeq }) => {
     const room = rows.get('chat_rooms', roomId);
     if (!room || (room.lastSeq === 0 && rows.get('teams', room.teamId)?.archived)) return [];
-    const recent = rows
-      .held('messages', 'roomId', roomId)
-      .filter(({ seq }) => seq > room.lastSeq - RECENT_MESSAGES)
-      .sort((a, b) => b.seq - a.seq);
+    const recent = heldMessages(rows, roomId).filter(({ seq }) => seq > room.lastSeq - RECENT_MESSAGES);
     const unread = recent.filter(({ seq, senderId }) => seq > lastReadSeq && senderId !== myId).length;
     const moreUnread = unread === RECENT_MESSAGES && room.lastSeq - lastReadSeq > unread;
     const title = chatTitle(rows, room, myId);

@@ -1,12 +1,21 @@
 import { RECENT_MESSAGES, seatsIn, type Message, type Rows } from '@sro/domain';
 
+/** Newest first. The server leaves out blocked senders too, but only once the block has reached it. */
+export function heldMessages(rows: Rows, roomId: string): Message[] {
+  const blocked = rows.all('blocks').map(({ blockedId }) => blockedId);
+  return rows
+    .held('messages', 'roomId', roomId)
+    .filter(({ senderId }) => !blocked.includes(senderId))
+    .sort((a, b) => b.seq - a.seq);
+}
+
 /**
  * A chat's messages, oldest first and with no hole: an old one that is held for a pin, a quote or a search stays
  * out until the pages reach it. `pagedTo` is the lowest `seq` that they cover, if any has loaded.
  */
 export function conversationOf(rows: Rows, roomId: string, pagedTo = Infinity): Message[] {
   const lastSeq = rows.get('chat_rooms', roomId)?.lastSeq ?? 0;
-  const held = rows.held('messages', 'roomId', roomId).sort((a, b) => b.seq - a.seq);
+  const held = heldMessages(rows, roomId);
   const covered = Math.min(pagedTo, lastSeq - RECENT_MESSAGES + 1);
   const hole = held.findIndex(({ seq }, index) => seq < covered && seq + 1 !== held[index - 1]?.seq);
   return (hole < 0 ? held : held.slice(0, hole)).reverse();

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../server';
 import { createClient, startTestServer } from '../testing';
-import { block, listen, rowsOf, say, setUpChatStore, stateOf, tryOp } from '../testing/chat';
+import { block, rowsOf, say, setUpChatStore, stateOf, tryOp } from '../testing/chat';
+import { listen } from '../testing/notices';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));

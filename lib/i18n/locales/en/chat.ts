@@ -117,6 +117,7 @@ export const chat = {
     note: 'Note',
     open_one: '{{count}} open request',
     open_other: '{{count}} open requests',
+    sent: 'Request sent',
     waiting: 'Sent',
   },
   notifications: {

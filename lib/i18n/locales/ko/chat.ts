@@ -115,6 +115,7 @@ export const chat: Translation<typeof english> = {
     inRoom: '{{type}} – {{room}}번 룸',
     note: '내용',
     open_other: '대기 중인 요청 {{count}}건',
+    sent: '요청을 보냈습니다',
     waiting: '전송됨',
   },
   notifications: {
