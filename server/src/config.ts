@@ -24,6 +24,8 @@ export interface Config {
   passwordCost: { memoryCost: number; timeCost: number };
 }
 
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settings = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -36,7 +38,13 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success),
+      'must list addresses or ranges, such as 10.0.0.5,10.1.0.0/16',
+    )
+    .default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 

@@ -21,6 +21,7 @@ test('with no settings the server keeps to loopback and makes daily backups; an 
 
 test('a wrong setting is named', () => {
   expect(() => loadConfig({ PORT: 'eighty' })).toThrow(/PORT/);
+  expect(() => loadConfig({ TRUST_PROXY: 'true' })).toThrow(/TRUST_PROXY/);
   expect(() => loadConfig({ DATABASE_URL: 'mysql://x' })).toThrow(/DATABASE_URL/);
 });
 

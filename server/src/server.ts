@@ -49,7 +49,13 @@ export async function startServer({
     await app.listen({ port: config.port, host: config.host });
   } catch (error) {
     await close();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (syscall !== 'listen' && syscall !== 'getaddrinfo') throw error;
+    if (code !== 'EADDRINUSE') {
+      throw new OperatorError(
+        `Cannot listen on ${config.host}:${config.port} (${code}). Check HOST and PORT.`,
+      );
+    }
     throw new OperatorError(`Port ${config.port} is in use. Stop what is using it, or set PORT to another.`);
   }
   return { url: urlOf(app.server.address() as AddressInfo), services, close };

@@ -182,6 +182,22 @@ test('calls made during a restore wait for it, and none is told that its store i
   expect([...statuses]).toEqual([200]);
 });
 
+test('a restore takes a database back from a newer release, with all that its migrations made', async () => {
+  const { pool } = server.services.database;
+  const recent = await backUpNow();
+  await pool.query(`
+    insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z');
+    create type mood as enum ('calm');
+    create table future (mood mood);
+    create function future() returns int language sql return 1`);
+  await restore(server.services, recent);
+  const { rows } = await pool.query(
+    `select to_regtype('mood') as a, to_regclass('future') as b, to_regproc('future') as c`,
+  );
+  expect(rows).toEqual([{ a: null, b: null, c: null }]);
+  await state();
+});
+
 describe('a restore changes nothing', () => {
   const edit = (name, change) => (copy) =>
     fs.writeFileSync(join(copy, name), change(fs.readFileSync(join(copy, name))));

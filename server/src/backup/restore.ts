@@ -49,11 +49,18 @@ async function lockTables(client: pg.ClientBase, tables: string): Promise<void> 
   }
 }
 
+/** Drops all that the migrations made, and leaves what an extension brought. */
 async function clearDatabase(client: pg.ClientBase): Promise<void> {
   const names = [...(await readTables(client)).keys(), 'kysely_migration', 'kysely_migration_lock'];
   const tables = names.map(client.escapeIdentifier).join(', ');
   await lockTables(client, tables);
   await client.query(`${KEEP_SIGN_INS}; drop table ${tables}`);
+  const { rows } = await client.query<{ statement: string }>(`
+    select format('drop %s if exists %s cascade;', type, identity) as statement
+    from pg_depend as object, pg_identify_object(classid, objid, 0)
+    where refobjid = 'public'::regnamespace and type in ('function', 'type', 'sequence')
+      and not exists (select from pg_depend where objid = object.objid and deptype = 'e')`);
+  await client.query(rows.map((row) => row.statement).join(''));
 }
 
 /** Replaces every store with a backup's, in one transaction, after backing up what it replaces. */

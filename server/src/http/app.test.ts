@@ -46,6 +46,15 @@ test.each(['/missing.js', '/.stamp', '/_expo', '/auth/nothing'])(
   },
 );
 
+test('the OpenAPI document describes routes from their schemas', async () => {
+  const { paths } = (await client.get('/openapi.json')).body;
+  expect(paths['/auth/login'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'username',
+    'password',
+  ]);
+  expect(paths['/state'].get.security).toEqual([{ bearer: [] }]);
+});
+
 test('pages may load only from this server, and plain HTTP is not upgraded', async () => {
   const policy = (await client.get('/', PAGE)).headers.get('content-security-policy');
   expect(policy).toContain("default-src 'self';");

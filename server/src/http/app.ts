@@ -27,6 +27,10 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
+const API_NOTES =
+  'Every refusal is {code, reason}: a code for programs and a sentence for people. ' +
+  'An account in several stores names one in the X-Store-Id header. Times are ISO 8601 in UTC.';
+
 /** Many clients send a JSON content type with no body, as for signing out. */
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -73,7 +77,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Store Room Operations', version: '1' },
+      info: { title: 'Store Room Operations', version: '1', description: API_NOTES },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
