@@ -12,7 +12,7 @@ const ask = (page) =>
 
 test('going offline ends the socket, and lost packets end nothing', async () => {
   const { owner } = await app.createStore();
-  const device = await app.open(owner, { size: 'phone' });
+  const device = await app.open(owner, { size: 'phone', path: '/more' });
   const banner = device.page.getByText(/^Offline/);
 
   await device.goOffline();

@@ -77,6 +77,7 @@ async function check(name: string): Promise<void> {
     });
     // `close` waits for every process that holds the output open, so an orphaned server would be noticed.
     const closed = once(npm, 'close');
+    for (const signal of ['SIGINT', 'SIGTERM'] as const) process.once(signal, () => npm.kill(signal));
     try {
       await runANight(await setUpLink(npm));
     } finally {
