@@ -1,5 +1,5 @@
-import { getChoseong } from 'es-hangul';
-import { compact } from './fields';
+import { convertHangulToQwerty, getChoseong } from 'es-hangul';
+import { cleanLine, compact } from './fields';
 
 /** Whether the query occurs in the name. A lone consonant stands for any syllable that begins with it. */
 export function matchesName(name: string, query: string): boolean {
@@ -11,6 +11,11 @@ export function matchesName(name: string, query: string): boolean {
       return letter !== undefined && (letter === want || compact(getChoseong(letter)) === want);
     });
   return wanted.length === 0 || letters.some((_, start) => matchesAt(start));
+}
+
+/** The keys that type the text on a Korean keyboard, whichever script it is set to: 미나 is `alsk`. */
+export function keystrokesOf(text: string): string {
+  return compact(convertHangulToQwerty(cleanLine(text)));
 }
 
 export function sameName(a: string, b: string): boolean {

@@ -1,0 +1,18 @@
+import type { RefObject } from 'react';
+import type { PressableProps, TextInput, ViewStyle } from 'react-native';
+
+/** Whether the main pointer is a mouse, and so a keyboard is at hand. */
+export const hasMouse: boolean = false;
+
+/** Props that call `open` on a right click. */
+export function rightClick(_open: () => void): PressableProps {
+  return {};
+}
+
+/** Lets a finger scroll along one axis and drag along the other. Phones settle that between gestures. */
+export function scrollAxis(_axis: 'x' | 'y'): ViewStyle {
+  return {};
+}
+
+/** Keeps the keyboard in this field while `enabled`, so that typing needs no click first. */
+export function useTypingFocus(_field: RefObject<TextInput | null>, _enabled: boolean): void {}

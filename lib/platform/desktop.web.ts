@@ -1,0 +1,41 @@
+import { useEffect, type RefObject } from 'react';
+import type { PressableProps, TextInput, ViewStyle } from 'react-native';
+
+export const hasMouse: boolean = !window.matchMedia('(pointer: coarse)').matches;
+
+export function rightClick(open: () => void): PressableProps {
+  const onContextMenu = (event: MouseEvent): void => {
+    event.preventDefault();
+    open();
+  };
+  return { onContextMenu } as PressableProps;
+}
+
+export function scrollAxis(axis: 'x' | 'y'): ViewStyle {
+  return { touchAction: `pan-${axis}` } as ViewStyle;
+}
+
+const inField = ({ target }: Event): boolean =>
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+
+/** An input method composes only in a focused field, so clicks elsewhere must not take the focus away. */
+export function useTypingFocus(field: RefObject<TextInput | null>, enabled: boolean): void {
+  useEffect(() => {
+    if (!enabled || !hasMouse) return;
+    const onMouseDown = (event: MouseEvent): void => {
+      if (!inField(event)) event.preventDefault();
+    };
+    const onKeyDown = (event: KeyboardEvent): void => {
+      const types =
+        /^(\S|Process|Escape)$/.test(event.key) && !event.ctrlKey && !event.metaKey && !event.altKey;
+      if (types && !inField(event)) field.current?.focus();
+    };
+    field.current?.focus();
+    document.addEventListener('mousedown', onMouseDown, true);
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => {
+      document.removeEventListener('mousedown', onMouseDown, true);
+      document.removeEventListener('keydown', onKeyDown, true);
+    };
+  }, [field, enabled]);
+}
