@@ -127,6 +127,9 @@ describe('history', () => {
       many(hall, 120).map((op) => op.payload.body),
     );
     expect(await pageOf(jun, hall, { before: pages[0].rows.at(-1).id })).toEqual(pages[1]);
+    const matches = await pageOf(jun, hall, { q: 'n1', limit: '20' });
+    const rest = await pageOf(jun, hall, { q: 'n1', limit: '20', before: matches.next });
+    expect([matches.rows.length, rest.rows.length, rest.next]).toEqual([20, 12, null]);
     for (const query of ['before=x', 'before=3000000000', 'q=%00', `q=${'a'.repeat(101)}`]) {
       expect((await jun.api.get(`/chats/${hall}/messages?${query}`)).status).toBe(400);
     }

@@ -31,6 +31,8 @@ export interface PageQuery {
 const ALL_SEQS = 2 ** 31 - 1;
 const IN_CHAT = 'room_id = $2 and sender_id <> all($3) and seq < $4';
 const CONTAINS = 'strpos(search_text, folded($6)) > 0';
+/** A common word fills a page from the nearest messages, where the index would fetch its every match. */
+const NEARBY = 'seq >= (select least($4, last_seq) - 3000 from chat_rooms where store_id = $1 and id = $2)';
 const INDEXED = 'letter_pairs(search_text) @> letter_pairs(folded($6))';
 
 /** A chat's messages, newest first. */
@@ -50,9 +52,10 @@ export async function readPage(
       : (await select('room_id = $2 and id = $3', [roomId, before]))[0]?.seq;
   const text = cleanLine(q);
   const values = [roomId, [...viewer.blocked], end ?? 0, limit + 1];
-  const found = text
-    ? await select(`${IN_CHAT} and ${INDEXED} and ${CONTAINS} order by seq desc limit $5`, [...values, text])
-    : await select(`${IN_CHAT} order by seq desc limit $5`, values);
+  const newest = (where: string, ...more: unknown[]): Promise<Message[]> =>
+    select(`${IN_CHAT} and ${where} order by seq desc limit $5`, [...values, ...more]);
+  let found = await (text ? newest(`${CONTAINS} and ${NEARBY}`, text) : newest('true'));
+  if (text && found.length <= limit) found = await newest(`${INDEXED} and ${CONTAINS}`, text);
 
   const rows = readable(viewer, 'messages', found.slice(0, limit));
   const ids = rows.map((row) => row.id);
