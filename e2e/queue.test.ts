@@ -100,3 +100,26 @@ test('a party held at the edge scrolls a long queue to its end', async () => {
     )
     .toBe('Party 1');
 });
+
+test('Seat is offered as soon as a room is empty, and starts that room with the party', async () => {
+  const store = await app.createStore({ rooms: 1 });
+  const sessionId = await store.startRoom(1);
+  await addParties(store, 'Kim');
+  const { page } = await app.open(store.owner, { size: 'phone', path: '/queue' });
+  await expect(page.getByText('No room is empty yet.')).toBeVisible();
+  await expect(button(page, 'Seat Kim')).toBeHidden();
+
+  await store.owner.send(
+    intent('room_sessions', 'check_out', { id: sessionId }),
+    intent('rooms', 'ready', { id: store.roomId(1) }),
+  );
+  await button(page, 'Seat Kim').click();
+  await button(page, /^Room 1/).click();
+  await button(page, 'Start room').click();
+  await expect(page.getByTestId('gone-party')).toContainText('Seated in room 1');
+  await expect
+    .poll(async () => (await store.rows('room_sessions')).filter(({ checkOutAt }) => !checkOutAt), {
+      timeout: 60_000,
+    })
+    .toMatchObject([{ headcount: 2, queueEntryId: expect.any(String) }]);
+});

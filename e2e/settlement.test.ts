@@ -76,6 +76,8 @@ test('each role sees its own share, live, and the three views add up to it', asy
   await expect(total(leading)).toHaveText('₩120,000');
   await lines(leading).click();
   await expect(leading.getByTestId('stay-row')).toContainText('₩120,000 Fixed');
+  await leading.getByTestId('stay-row').click();
+  await expect(leading.getByText(/Regular/)).toBeVisible();
 });
 
 test('acceptance check 10: closing is blocked until everyone is checked out, and then locks the day', async () => {
@@ -94,7 +96,8 @@ test('acceptance check 10: closing is blocked until everyone is checked out, and
   await expect(draft).toContainText('Blocked: 1 person is still in a room.');
   await expect(button(page, 'Confirm')).toBeDisabled();
   await expect(draft.getByTestId('stay-row')).toContainText('Mina · Room 3');
-  await store.owner.send(intent('assignments', 'check_out', { id: stay }));
+  await draft.getByTestId('stay-row').click();
+  await button(page, 'Check out').click();
   await expect(draft).toContainText('Confirming checks out these rooms: 3.');
   await expect(draft).toContainText('Still clocked in: Mina.');
 

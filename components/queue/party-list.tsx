@@ -17,7 +17,7 @@ import { usePartyDrag } from './use-party-drag';
 interface PartyListProps {
   queue: QueueView;
   onEdit(id: string): void;
-  onSeat?(id: string): void;
+  onSeat(id: string): void;
 }
 
 const ADD_BUTTON_SPACE = 72;
@@ -52,7 +52,7 @@ export function PartyList({
         place={index}
         handle={manages && <DragHandle id={party.entry.id} verbs={verbs} />}
         onEdit={mayEditEntry(me, party.entry) ? () => onEdit(party.entry.id) : undefined}
-        onSeat={onSeat && manages && anyEmpty ? () => onSeat(party.entry.id) : undefined}
+        onSeat={manages && anyEmpty ? () => onSeat(party.entry.id) : undefined}
       />
       {held?.to === index && held.from !== index && (
         <View style={[styles.slot, index < held.from ? styles.above : styles.below]} />

@@ -1,6 +1,7 @@
 import { businessDateOf, intent, isManager, queueOrder, type Intent, type Rows } from '@sro/domain';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
+import { HandlerPicker } from '@/components/board/handler-picker';
 import { Button, DateField, FormField, FormStepper, FormTimeField, Notice, Sheet } from '@/components/ui';
 import { confirm } from '@/lib/dialog';
 import { useZodForm } from '@/lib/form';
@@ -76,6 +77,11 @@ export function PartySheet({ id, onClose }: { id?: string; onClose(): void }): R
         onSubmit={save}
       />
       <FormStepper control={control} name="headcount" label={t('queue.headcount')} min={1} max={50} />
+      <Controller
+        control={control}
+        name="handlerMembershipId"
+        render={({ field }) => <HandlerPicker value={field.value} onChange={field.onChange} />}
+      />
       <FormTimeField
         control={control}
         name="time"

@@ -10,9 +10,10 @@ interface StayRowProps {
   line: StayLine;
   /** Leaves the person out where the whole list is theirs. */
   nameless?: boolean;
+  onOpen(id: string): void;
 }
 
-export function StayRow({ line, nameless }: StayRowProps): ReactNode {
+export function StayRow({ line, nameless, onOpen }: StayRowProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useStore().store;
   const { stay, name, minutes, amount } = line;
@@ -28,6 +29,7 @@ export function StayRow({ line, nameless }: StayRowProps): ReactNode {
       title={nameless ? room : `${name} · ${room}`}
       subtitle={`${span} · ${stay.voidReason ?? t('common.minutes', { count: minutes })}`}
       pending={pending}
+      onPress={() => onOpen(stay.id)}
       right={
         <View style={styles.end}>
           {isVoid ? (

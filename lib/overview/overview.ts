@@ -1,56 +1,44 @@
-import {
-  billOf,
-  personName,
-  roomOrder,
-  staysIn,
-  totalOf,
-  type Instant,
-  type Room,
-  type Rows,
-} from '@sro/domain';
+import { roomOrder, type BusinessDate, type Membership, type Room, type Rows } from '@sro/domain';
+import { teamCounts, type TeamCounts } from '@/lib/attendance/counts';
+import { cardOf, summaryOf, type PartyView } from '@/lib/board/cards';
+import { observable } from '@/lib/observable';
 
-export interface TileStay {
-  id: string;
-  name: string;
-  minutes: number;
-  amount: number | null;
-}
+/** Kept while the app runs, so that leaving the Overview does not bring the amounts back. */
+export const amountsHidden = observable(false);
 
-export interface Tile {
-  id: string;
-  label: string;
-  status: Room['status'];
-  /** Null when the room has no party, or the reader may not see it. */
-  party: { handler: string | null; headcount: number; checkInAt: Instant } | null;
-  stays: TileStay[];
+export interface Tile extends Pick<Room, 'id' | 'label' | 'status'> {
+  party: PartyView | null;
+  stays: { id: string; name: string; minutes: number; amount: number | null }[];
   total: number | null;
 }
 
-/** Every room. With amounts hidden they are left out here, so that nothing can draw one. */
-export function overviewTiles(rows: Rows, now: number, hideAmounts: boolean): Tile[] {
-  return roomOrder(rows.all('rooms')).map(({ id, label, status, sessionId }) => {
-    const session = status === 'occupied' ? rows.get('room_sessions', sessionId) : undefined;
-    const stays = session ? staysIn(rows, session.id).sort((a, b) => a.startAt.localeCompare(b.startAt)) : [];
-    const handler = rows.get('memberships', session?.handlerMembershipId)?.displayName ?? null;
-    return {
+export interface Overview {
+  date: BusinessDate;
+  clock: string;
+  occupied: number;
+  running: number | null;
+  tiles: Tile[];
+  teams: TeamCounts[];
+}
+
+/** The board's own figures. Hidden amounts are left out here, so that nothing can draw one. */
+export function overviewOf(rows: Rows, me: Membership, now: number, hideAmounts: boolean): Overview {
+  const shown = (amount: number): number | null => (hideAmounts ? null : amount);
+  const { date, clock, occupied, running } = summaryOf(rows, now);
+  const tiles = roomOrder(rows.all('rooms'))
+    .flatMap((room) => cardOf(rows, room.id, now) ?? [])
+    .map(({ id, label, status, party, chips, total }) => ({
       id,
       label,
       status,
-      party: session?.checkInAt
-        ? { handler, headcount: session.headcount, checkInAt: session.checkInAt }
-        : null,
-      stays: stays
-        .filter((stay) => stay.endAt === null)
-        .map((stay) => {
-          const { minutes, amount } = billOf(stay, now);
-          return {
-            id: stay.id,
-            name: personName(rows, stay.staffProfileId),
-            minutes,
-            amount: hideAmounts ? null : amount,
-          };
-        }),
-      total: hideAmounts || stays.length === 0 ? null : totalOf(stays, now),
-    };
-  });
+      party: status === 'occupied' ? party : null,
+      stays: chips.map((chip) => ({
+        id: chip.id,
+        name: chip.name,
+        minutes: chip.minutes,
+        amount: shown(chip.amount),
+      })),
+      total: status === 'occupied' && party ? shown(total) : null,
+    }));
+  return { date, clock, occupied, running: shown(running), tiles, teams: teamCounts(rows, me) };
 }

@@ -12,6 +12,8 @@ import {
 import { randomIntent, World } from '@sro/domain/testing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { cardOf } from '@/lib/board/cards';
+import { overviewOf } from '@/lib/overview/overview';
 import { closeDraft } from './close-draft';
 import { dayTotal, GROUPINGS, settleDay, stayLines, staysOfLine } from './day';
 import { axisTicks, monthBefore, monthOf, sumsOf, withLiveDays } from './period';
@@ -46,7 +48,7 @@ function randomNight(seed: number): World {
   return world;
 }
 
-test('staff, team and room totals agree with each other, for every role', () => {
+test('staff, team and room totals agree with each other and with the board, for every role', () => {
   const seen = { overrides: 0, voids: 0, running: 0 };
   fc.assert(
     fc.property(fc.nat(), (seed) => {
@@ -71,11 +73,17 @@ test('staff, team and room totals agree with each other, for every role', () => 
           sum(counted.map((stay) => ({ amount: stay.overrideAmount ?? billOf(stay, now).computed }))),
         );
         expect(dayTotal(rows, TODAY, now).total).toBe(totals.total);
+        expect(overviewOf(rows, viewer.member, now, false).running).toBe(totals.total);
         for (const grouping of GROUPINGS) {
           expect(sum(totals[grouping])).toBe(totals.total);
           for (const line of totals[grouping]) {
             expect(sum(stayLines(rows, staysOfLine(rows, TODAY, grouping, line.id), now))).toBe(line.amount);
           }
+        }
+        for (const id of world.rooms) {
+          expect(totals.byRoom.find((line) => line.id === id)?.amount ?? 0).toBe(
+            cardOf(rows, id, now)?.total,
+          );
         }
       }
     }),
