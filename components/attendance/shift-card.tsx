@@ -1,6 +1,7 @@
 import { formatClock, formatWon, type StaffProfile } from '@sro/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StayArithmetic } from '@/components/board/stay-arithmetic';
 import { Button, Card, Fact, Notice, PendingMark, Text } from '@/components/ui';
 import { mayClockIn } from '@/lib/attendance/duty';
 import { personNightOf } from '@/lib/attendance/person-night';
@@ -70,6 +71,7 @@ export function ShiftCard({ person }: { person: StaffProfile }): ReactNode {
           <>
             <Fact strong label={t('attendance.mine.elapsed')} value={minutes} />
             <Fact strong label={t('attendance.mine.running')} value={formatWon(running.amount)} />
+            <StayArithmetic assignmentId={running.id} />
           </>
         )}
         {person.clockedInAt && (
