@@ -22,6 +22,8 @@ export const colors = {
   navy: '#1A237E',
   navySoft: '#C7D2FE',
   navyTint: '#E0E7FF',
+  /** Laid over the room that a dragged name is above. */
+  navyWash: 'rgba(26, 35, 126, 0.12)',
   tabBar: '#263D7E',
   tabActive: '#FBCFE8',
   amber: '#D97706',

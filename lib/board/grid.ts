@@ -14,8 +14,8 @@ interface Metrics {
 }
 
 export const METRICS: Record<Density, Metrics> = {
-  touch: { minWidth: 158, gap: 10, frame: 104, chip: 44, chipGap: 4, people: 1 },
-  roomy: { minWidth: 240, gap: 14, frame: 108, chip: 36, chipGap: 4, people: 3 },
+  touch: { minWidth: 158, gap: 10, frame: 100, chip: 44, chipGap: 4, people: 1 },
+  roomy: { minWidth: 240, gap: 14, frame: 100, chip: 36, chipGap: 4, people: 3 },
   dense: { minWidth: 212, gap: 10, frame: 60, chip: 26, chipGap: 2, people: 4 },
 };
 
@@ -57,20 +57,29 @@ export function gridFor(rooms: number, { width, height }: Area, hasMouse: boolea
 }
 
 /**
- * The height that lines of cards share. `crowds` is the most people in a room of each line: a crowded
+ * The height that lines of cards share. `crowdOf` gives the most people in a room of a line: a crowded
  * line is taller, and takes its space from the others before anything has to scroll.
  */
-export function lineHeightFor(density: Density, crowds: number[], height: number): number {
+export function lineHeightFor(
+  density: Density,
+  lines: number,
+  height: number,
+  crowdOf: (line: number) => number,
+): number {
   const { gap, people } = METRICS[density];
   if (density === 'touch') return cardHeight(density, people);
-  const needs = crowds.map((crowd) => cardHeight(density, Math.max(crowd, 2))).sort((a, b) => b - a);
-  let left = height - gap * (needs.length - 1);
+  const scrolling = cardHeight(density, SCROLLING_PEOPLE);
+  let left = height - gap * (lines - 1);
+  if (left < lines * scrolling) return scrolling;
+  const needs = Array.from({ length: lines }, (_, line) => cardHeight(density, crowdOf(line))).sort(
+    (a, b) => b - a,
+  );
   for (const [index, need] of needs.entries()) {
-    const share = Math.floor(left / (needs.length - index));
-    if (need <= share) return Math.min(share, MAX_HEIGHT);
+    const share = Math.floor(left / (lines - index));
+    if (need <= share) return Math.max(scrolling, Math.min(share, MAX_HEIGHT));
     left -= need;
   }
-  return cardHeight(density, SCROLLING_PEOPLE);
+  return scrolling;
 }
 
 export function inLines<T>(items: readonly T[], columns: number): T[][] {

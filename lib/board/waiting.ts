@@ -37,3 +37,7 @@ export function waitingTeams(rows: Rows, now: number): WaitingTeam[] {
 export function isWaiting(rows: Rows, staffProfileId: string): boolean {
   return rows.get('staff_profiles', staffProfileId)?.dutyState === 'waiting';
 }
+
+export function countOf(teams: readonly WaitingTeam[]): number {
+  return teams.reduce((count, { people }) => count + people.length, 0);
+}

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import type { PressableProps, TextInput, ViewStyle } from 'react-native';
+import type { PressableProps, TextInput, ViewProps, ViewStyle } from 'react-native';
 
 /** Whether the main pointer is a mouse, and so a keyboard is at hand. */
 export const hasMouse: boolean = false;
@@ -16,3 +16,8 @@ export function scrollAxis(_axis: 'x' | 'y'): ViewStyle {
 
 /** Keeps the keyboard in this field while `enabled`, so that typing needs no click first. */
 export function useTypingFocus(_field: RefObject<TextInput | null>, _enabled: boolean): void {}
+
+/** Props for a view that hear the arrow keys and Escape in the field inside it. */
+export function navigationKeys(_onKey: (key: string) => void): ViewProps {
+  return {};
+}

@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import type { PressableProps, TextInput, ViewStyle } from 'react-native';
+import type { PressableProps, TextInput, ViewProps, ViewStyle } from 'react-native';
 
 export const hasMouse: boolean = !window.matchMedia('(pointer: coarse)').matches;
 
@@ -38,4 +38,13 @@ export function useTypingFocus(field: RefObject<TextInput | null>, enabled: bool
       document.removeEventListener('keydown', onKeyDown, true);
     };
   }, [field, enabled]);
+}
+
+export function navigationKeys(onKey: (key: string) => void): ViewProps {
+  const onKeyDownCapture = ({ nativeEvent: event }: { nativeEvent: KeyboardEvent }): void => {
+    if (event.isComposing || !['ArrowDown', 'ArrowUp', 'Escape'].includes(event.key)) return;
+    event.preventDefault();
+    onKey(event.key);
+  };
+  return { onKeyDownCapture } as ViewProps;
 }

@@ -17,7 +17,6 @@ export const board = {
   startRoom: 'Start room',
   seat: 'Seat {{party}}',
   ready: 'Ready',
-  noStaffYet: 'No staff inside',
   fixed: 'Fixed',
   nextBlock: 'next block in {{count}} min',
   undone: 'Undone',

@@ -19,7 +19,6 @@ export const board: Translation<typeof english> = {
   startRoom: '룸 시작',
   seat: '{{party}} 입실',
   ready: '정리 완료',
-  noStaffYet: '배정된 직원 없음',
   fixed: '고정',
   nextBlock: '{{count}}분 뒤 다음 타임',
   undone: '실행 취소됨',
