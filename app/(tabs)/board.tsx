@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AttendanceView } from '@/components/attendance/attendance-view';
 import { BoardSummary } from '@/components/board/board-summary';
 import { RoomsView } from '@/components/board/rooms-view';
+import { OverviewView } from '@/components/overview/overview-view';
 import { Header, Screen, Segmented, useLayout } from '@/components/ui';
 import { viewsFor } from '@/lib/board/views';
 import { useTranslation } from '@/lib/i18n';
@@ -25,8 +26,9 @@ export default function BoardScreen(): ReactNode {
       onChange={(chosen) => router.setParams({ view: chosen })}
     />
   );
+  // The Overview has its own summary, which can hide its amount.
   const header = isCounter ? (
-    <Header title={store.name} subtitle={<BoardSummary />} right={toggle} />
+    <Header title={store.name} subtitle={view !== 'overview' && <BoardSummary />} right={toggle} />
   ) : (
     <Header title={toggle ? undefined : store.name}>{toggle}</Header>
   );
@@ -35,6 +37,7 @@ export default function BoardScreen(): ReactNode {
     <Screen header={header} scroll={false} width="full" bleed>
       {view === 'rooms' && <RoomsView />}
       {view === 'attendance' && <AttendanceView />}
+      {view === 'overview' && <OverviewView />}
     </Screen>
   );
 }
