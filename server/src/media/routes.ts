@@ -42,6 +42,13 @@ const upload = defineRoute({
   },
 });
 
+/** In a scope of its own, so that no other route takes multipart bodies. */
+const multipartUpload: Route = (app, services) =>
+  void app.register(async (scope) => {
+    await scope.register(multipart, UPLOAD_OPTIONS);
+    upload(scope, services);
+  });
+
 /** A file is for its uploader, and for those who can read a message that carries it. */
 async function needMedia({ stores, database }: Services, member: Membership, key: string): Promise<Media> {
   const { storeId } = member;
@@ -57,12 +64,7 @@ async function needMedia({ stores, database }: Services, member: Membership, key
 }
 
 export const mediaRoutes: Route[] = [
-  // Only this route takes multipart bodies.
-  (app, services) =>
-    void app.register(async (scope) => {
-      await scope.register(multipart, UPLOAD_OPTIONS);
-      upload(scope, services);
-    }),
+  multipartUpload,
 
   defineRoute({
     method: 'GET',
