@@ -82,6 +82,6 @@ module.exports = defineConfig([
   },
   { files: ['{app,components,lib}/**/*.{ts,tsx}'], ignores: TESTS, rules: restrict(serverPackage) },
   { files: ['{domain,lib/sync}/**/*.{ts,tsx}'], ignores: TESTS, rules: restrict(serverPackage, react) },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['{e2e,scripts}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['server/**/*.ts'], ignores: TESTS, rules: restrict(react) },
 ]);
