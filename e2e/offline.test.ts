@@ -33,6 +33,32 @@ async function reloadWithQueuedAssignment() {
   return { store, device, stay };
 }
 
+test('acceptance check 6: an offline assignment shows at once, and reaches the counter on reconnect', async () => {
+  const store = await app.createStore();
+  await store.addStaff('Mina');
+  await store.startRoom(3);
+  const counter = await app.open(store.owner);
+  const phone = await app.open(await store.addMember('manager'), { size: 'phone' });
+  const { page } = phone;
+  const chipOn = (device) => device.page.getByTestId('room-3').getByTestId('chip');
+  const pendingChip = page.getByRole('button', { name: /^Mina, .*Waiting to be sent$/ });
+  await goOfflineWithAppStored(phone);
+
+  await page.getByTestId('waiter').filter({ hasText: 'Mina' }).click();
+  await page.getByRole('button', { name: 'Room 3, Occupied' }).click();
+  await expect(chipOn(phone)).toContainText('Mina');
+  await expect(offline(page)).toHaveText('Offline – 1 change pending');
+  await page.reload();
+  await expect(pendingChip).toBeVisible();
+  await expect(chipOn(counter)).toBeHidden();
+
+  await phone.goOnline();
+  await expect(chipOn(counter)).toContainText('Mina');
+  await expect(offline(page)).toBeHidden();
+  await expect(pendingChip).toBeHidden();
+  await expect(chipOn(phone)).toHaveCount(1);
+});
+
 test('a clock-in with no network shows at once, survives a reload, and is sent on reconnect', async () => {
   const store = await app.createStore();
   const device = await app.open(await store.addMember('staff', { name: 'Mina' }), { size: 'phone' });
