@@ -61,7 +61,6 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['jest.setup.js'], languageOptions: { globals: globals.jest } },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
