@@ -16,6 +16,7 @@ interface Picture {
 const showAttendance = (page: Page): Promise<void> => page.getByRole('tab', { name: 'Attendance' }).click();
 
 const PICTURES: Record<string, Picture> = {
+  'board-counter': { store: 'normal', size: 'wideCounter' },
   'attendance-counter': { store: 'small', size: 'counter', reach: showAttendance },
   'attendance-80': { store: 'normal', size: 'wideCounter', reach: showAttendance },
   'attendance-phone': { store: 'small', size: 'phone', reach: showAttendance },
