@@ -63,7 +63,6 @@ test('an owner goes from the printed link to a board with rooms, all by the scre
   await button(page, 'Close').click();
   await button(page, 'Open the board').click();
   await expect(tab(page, 'Board')).toBeVisible();
-  await expect(page.getByText('VIP', { exact: true })).toBeVisible();
 
   const newcomer = await app.createAccount('Hana');
   await ok(newcomer.api.post('/invites/redeem', { code }));
@@ -77,6 +76,7 @@ test('an owner goes from the printed link to a board with rooms, all by the scre
   expect(rows('staff_profiles')).toMatchObject([
     { displayName: 'Hana', teamId: rows('teams').find(({ name }) => name === 'Team A').id },
   ]);
+  await expect(page.getByText('VIP', { exact: true })).toBeVisible();
 });
 
 test('a wrong set-up code is named, and keeps what was typed', async () => {
