@@ -64,8 +64,8 @@ class Miss {
  */
 export class Mirror implements Rows {
   readonly memory = new RowSet();
-  /** Ids that nothing outside memory refers to. */
-  readonly selfContained = new Set<string>();
+  /** Room sessions whose stays are all in memory. */
+  readonly wholeSessions = new Set<string>();
   private readonly answered = new Set<string>();
   private readonly personHorizons = new Map<string, Instant>();
   private historyRows = 0;
@@ -83,7 +83,7 @@ export class Mirror implements Rows {
         await mirror.fetch(connection, table, where, where.includes('$2') ? [yesterday] : []);
       }
     }
-    for (const session of mirror.all('room_sessions')) mirror.selfContained.add(session.id);
+    for (const session of mirror.all('room_sessions')) mirror.wholeSessions.add(session.id);
     return mirror;
   }
 
@@ -109,7 +109,7 @@ export class Mirror implements Rows {
   }
 
   by<T extends TableName>(table: T, field: Field<T>, key: string): Row<T>[] {
-    if (!this.selfContained.has(key)) this.require(table, field, key);
+    if (field !== 'sessionId' || !this.wholeSessions.has(key)) this.require(table, field, key);
     return this.held(table, field, key);
   }
 

@@ -1,4 +1,5 @@
 import type { Instant, RowChange, TableName } from '@sro/domain';
+import { createHash } from 'node:crypto';
 import type { Head } from './head';
 import { tagsOf, type Commit } from './journal';
 import type { ReceiptRow } from './receipts';
@@ -94,7 +95,7 @@ export function createSave(types: ColumnTypes): Save {
       );
       const text = `${FIXED}${steps.join('')} select pg_notify('${COMMIT_CHANNEL}', $8)`;
       if (statements.size >= PREPARED_SHAPES) return { text };
-      statements.set(key, (statement = { name: `save${statements.size}`, text }));
+      statements.set(key, (statement = { name: createHash('sha1').update(text).digest('hex'), text }));
     }
     return statement;
   }

@@ -37,7 +37,7 @@ export class Writing {
     for (const change of changes) {
       const { table, id, before, after } = change;
       this.draft.write(change);
-      if (!before) this.snapshot.rows.selfContained.add(id);
+      if (!before && table === 'room_sessions') this.snapshot.rows.wholeSessions.add(id);
       if (!UNAUDITED_TABLES.includes(table))
         this.record(cause, { entity: table, entityId: id, before, after });
     }
@@ -50,6 +50,6 @@ export class Writing {
   /** After a rollback: an id that seemed new may be one that history holds. */
   abandon(): void {
     for (const { id, before } of this.draft.changes())
-      if (!before) this.snapshot.rows.selfContained.delete(id);
+      if (!before) this.snapshot.rows.wholeSessions.delete(id);
   }
 }
