@@ -10,6 +10,7 @@ import {
 import { stringify } from 'csv-stringify/sync';
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Schema } from '../database/schema';
+import { AWAIT_RESTORE } from '../database/snapshot-sql';
 import { STAY_COLUMNS, staysWhere, type StayFilter } from './stays';
 
 interface Sum {
@@ -36,6 +37,7 @@ function sumStays<S extends Sum>(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
+      await sql.raw(AWAIT_RESTORE).execute(snapshot);
       const ended = await sql<S>`
         select ${keys}, count(*) as stays, sum(coalesce(override_amount, computed_amount)) as amount ${more}
         ${counted} and end_at is not null group by ${keys}`.execute(snapshot);
