@@ -8,10 +8,11 @@ import {
   toInstant,
   type Delta,
   type Intent,
+  createDice,
+  type Dice,
 } from '@sro/domain';
 import { ok } from '../testing/client';
 import type { SettableClock } from './clock';
-import { createDice, type Dice } from './dice';
 import { playPastNight, playTonight, TONIGHT_MINUTES } from './night';
 import { setUpStore, type SampleStore, type Size } from './set-up';
 import { nth, WORDS, type Language, type Words } from './words';

@@ -1,5 +1,4 @@
-import { intent, MINUTE, toInstant, type Intent } from '@sro/domain';
-import type { Dice } from './dice';
+import { intent, MINUTE, toInstant, type Intent, type Dice } from '@sro/domain';
 import type { Words } from './words';
 
 /** The ids that a night is played with. The first person is the one with the staff login. */

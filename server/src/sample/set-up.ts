@@ -1,5 +1,4 @@
-import { intent, type Calendar, type Role } from '@sro/domain';
-import type { Dice } from './dice';
+import { intent, type Calendar, type Role, type Dice } from '@sro/domain';
 import { admit, openStore, register, type Account, type Member } from './members';
 import type { Cast } from './night';
 import { nth, staffName, type Words } from './words';
