@@ -101,11 +101,7 @@ it('acceptance check 10: a closed day is shared as a card that shows each reader
   await expect(button(page, 'Confirm')).toBeDisabled();
   await owner.send(intent('room_sessions', 'check_out', { id: session }));
   await button(page, 'Confirm').click();
-  await page
-    .getByRole('dialog')
-    .last()
-    .getByRole('button', { name: /^Close (the )?day|^Confirm|^Lock/ })
-    .click();
+  await button(page, 'Confirm and lock').click();
   await button(page, 'Share to chat').click();
   await page.getByRole('dialog').getByText('Team A').click();
   await button(page, 'Open').click();
