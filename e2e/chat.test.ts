@@ -127,7 +127,7 @@ it('acceptance check 12: a blocked person cannot open a direct chat, and their m
   await choose(page, 'rude words', 'Profile of Lead Han');
   await button(page, 'Block').click();
   await expect(page.getByText('Block Lead Han?')).toBeVisible();
-  await button(page, 'Block').last().click();
+  await page.getByTestId('dialog').getByRole('button', { name: 'Block', exact: true }).click();
   await expect(message(page, 'rude words')).toBeHidden();
   await expect(message(page, 'kind words')).toBeVisible();
 

@@ -205,7 +205,9 @@ test('rooms, teams and rates are renamed, moved, revised and archived', async ()
   await button(page, 'Save').click();
 
   const teamB = async () => (await store.rows('teams')).find(({ name }) => name === 'Team B');
-  await expect.poll(teamB, { timeout: 30_000 }).toMatchObject({ leadMembershipId: lead.id });
+  await expect
+    .poll(teamB, { timeout: 30_000 })
+    .toMatchObject({ leadMembershipId: lead.id, rateTableId: expect.any(String) });
   const { rateTableId } = await teamB();
   expect((await store.rows('rate_tables')).filter(({ active }) => active)).toMatchObject([
     { id: rateTableId, pricePerBlock: 60_000 },
