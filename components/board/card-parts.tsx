@@ -29,9 +29,9 @@ export function TotalLine({ card, lead }: { card: CardView; lead?: ReactNode }):
   const { me } = useStore();
   const label = t(me.role === 'team_lead' ? 'board.teamTotal' : 'board.roomTotal');
   return (
-    <View style={styles.total}>
+    <View style={[styles.total, !lead && styles.wrapping]}>
       {lead}
-      <Text variant="caption" numberOfLines={1} style={styles.totalLabel}>
+      <Text variant="caption" numberOfLines={1} style={[styles.totalLabel, !!lead && styles.fill]}>
         {card.finished > 0 ? t('board.finished', { count: card.finished }) : lead ? '' : label}
       </Text>
       <Text variant="figure" testID="room-total" style={styles.figure}>
@@ -80,9 +80,11 @@ export function TargetRing(): ReactNode {
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   party: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  total: { marginTop: 'auto', flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  totalLabel: { flex: 1, fontSize: 13 },
-  figure: { fontSize: 18, lineHeight: 22 },
+  total: { marginTop: 'auto', flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
+  wrapping: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  totalLabel: { fontSize: 13 },
+  figure: { marginLeft: 'auto', fontSize: 18, lineHeight: 22 },
   start: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.sm },
   seat: {
     minHeight: sizes.touch,

@@ -41,7 +41,7 @@ export const WaiterPill = memo(function WaiterPill(props: WaiterPillProps): Reac
         {name}
       </Text>
       {next && <Icon name="corner-down-left" size={16} color={ink} />}
-      <Text variant="caption" color={minutes === null && !picked ? 'amberInk' : ink}>
+      <Text variant="caption" color={minutes === null && !picked ? 'amberInk' : ink} style={styles.wait}>
         {wait}
       </Text>
     </>
@@ -104,4 +104,5 @@ const styles = StyleSheet.create({
   },
   smallRank: { width: 24, height: 24 },
   name: { flexGrow: 1, flexShrink: 1 },
+  wait: { flexShrink: 0 },
 });
