@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
@@ -53,6 +53,11 @@ test('the OpenAPI document describes routes from their schemas', async () => {
     'password',
   ]);
   expect(paths['/state'].get.security).toEqual([{ bearer: [] }]);
+});
+
+test('docs/openapi.json is current; `npm run openapi` writes it', async () => {
+  const committed = readFileSync(new URL('../../../docs/openapi.json', import.meta.url), 'utf8');
+  expect(JSON.parse(committed)).toEqual((await client.get('/openapi.json')).body);
 });
 
 test('pages may load only from this server, and plain HTTP is not upgraded', async () => {
