@@ -6,8 +6,10 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
+import { refuseUnreadable, wordEarlyRefusals } from './early-refusals';
 import { sendError, tooManyRequests } from './errors';
-import { BODY_BYTES, CALLS_PER_MINUTE, SOCKET_MESSAGE_BYTES } from './limits';
+import { parseJsonBodies } from './json-body';
+import { BODY_BYTES, CALLS_PER_MINUTE, HEADER_BYTES, REQUEST_MS, SOCKET_MESSAGE_BYTES } from './limits';
 import { routes } from './routes';
 import { serveWebApp } from './web-app';
 
@@ -31,28 +33,23 @@ const API_NOTES =
   'Every refusal is {code, reason}: a code for programs and a sentence for people. ' +
   'An account in several stores names one in the X-Store-Id header. Times are ISO 8601 in UTC.';
 
-/** Many clients send a JSON content type with no body, as for signing out. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null, undefined),
-  );
-}
-
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const { config } = services;
   const app = Fastify({
     logger: { level: config.logLevel },
     trustProxy: config.trustProxy,
     bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_MS,
+    http: { maxHeaderSize: HEADER_BYTES, requireHostHeader: false },
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
     return503OnClosing: false,
   });
   app.decorateRequest('caller', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(sendError);
-  acceptEmptyJson(app);
+  parseJsonBodies(app);
 
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
@@ -74,6 +71,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
       handleProtocols: (offered) => offered.has('bearer') && 'bearer',
     },
   });
+  wordEarlyRefusals(app);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -45,5 +45,7 @@ function toHttpError(error: FastifyError): HttpError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, reason, headers } = toHttpError(error);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, reason);
+  // Fastify would close on a body that it gave up on, and a sender who is still writing would miss the refusal.
+  reply.removeHeader('connection');
   void reply.code(status).headers(headers).type('application/json').send({ code, reason });
 }

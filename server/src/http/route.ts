@@ -3,6 +3,7 @@ import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import type { Services } from '../services';
 import { identify, type Access, type Caller } from './access';
+import { HttpError } from './errors';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -86,7 +87,13 @@ export function defineSocket<const A extends Access, S extends Schemas = object>
   },
 ): Route {
   return (app, services) =>
-    app.get(route.path, { ...optionsOf(route, services), websocket: true }, (socket, request) =>
-      route.handler(contextOf(request, services, { socket })),
-    );
+    app.route({
+      ...optionsOf(route, services),
+      method: 'GET',
+      url: route.path,
+      wsHandler: (socket, request) => route.handler(contextOf(request, services, { socket })),
+      handler() {
+        throw new HttpError(400, 'invalid', 'Open this address as a WebSocket.');
+      },
+    });
 }

@@ -6,14 +6,13 @@ import { rm } from 'node:fs/promises';
 import { z } from 'zod';
 import { readable } from '../chat/history';
 import { HttpError, notFound } from '../http/errors';
+import { UPLOADS_PER_MINUTE } from '../http/limits';
 import { defineRoute, type Route } from '../http/route';
 import type { Services } from '../services';
 import { selectRows } from '../store/row-sql';
 import { THUMBNAIL_TYPE } from './inspect';
 import { mediaPath, receiveFile, thumbnailPath, UPLOAD_OPTIONS } from './receive';
 import { sendFile } from './send';
-
-const UPLOADS_PER_MINUTE = 120;
 
 const upload = defineRoute({
   method: 'POST',

@@ -1,0 +1,40 @@
+import type { FastifyInstance } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { HttpError } from './errors';
+
+/** Closing at once, with some of the request unread, would reset the connection and lose the answer. */
+const LINGER_MS = 2000;
+
+function refuseOn(socket: Duplex, { status, code, reason }: HttpError): void {
+  if (!socket.writable) return;
+  const body = JSON.stringify({ code, reason });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end(`${head.join('\r\n')}\r\n\r\n${body}`);
+  setTimeout(() => socket.destroy(), LINGER_MS).unref();
+}
+
+/** Answers a request that Node could not read as HTTP. */
+export function refuseUnreadable({ code }: NodeJS.ErrnoException, socket: Duplex): void {
+  refuseOn(
+    socket,
+    code === 'HPE_HEADER_OVERFLOW'
+      ? new HttpError(413, 'too_large', 'The address and headers are too large.')
+      : code === 'ERR_HTTP_REQUEST_TIMEOUT'
+        ? new HttpError(408, 'timeout', 'The request took too long to arrive.')
+        : new HttpError(400, 'invalid', 'The request is not sound HTTP.'),
+  );
+}
+
+/** Node and ws would refuse these by themselves, with no code or reason. */
+export function wordEarlyRefusals(app: FastifyInstance): void {
+  app.server.on('checkExpectation', (request, response) => app.routing(request, response));
+  app.websocketServer.on('wsClientError', (error, socket) =>
+    refuseOn(socket, new HttpError(400, 'invalid', `${error.message}.`)),
+  );
+}
