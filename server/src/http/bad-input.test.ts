@@ -9,8 +9,8 @@ import { CALLS, listRoutes } from '../testing/route-calls';
 import { setUpVenue } from '../testing/venue';
 import { RECEIPT_TABLES, watchWrites } from '../testing/write-watch';
 
-const { FUZZ_ROUNDS = 1, FIRST_SEED = 1 } = process.env;
-const SEEDS = Array.from({ length: Number(FUZZ_ROUNDS) }, (_, index) => Number(FIRST_SEED) + index);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const SEEDS = Array.from({ length: Number(process.env.FUZZ_ROUNDS ?? 1) }, (_, index) => FIRST_SEED + index);
 const TRIES_A_FIELD = 4;
 const TRIES_A_ROUTE = 16;
 /** These end the caller's sign-in or change their stores, so each try is made by a new account. */

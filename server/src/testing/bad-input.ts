@@ -67,7 +67,7 @@ const TIMES = DATES.flatMap((date) =>
   ),
 );
 const IDS = [ZERO_ID, ZERO_ID.replaceAll('0', 'F'), `{${ZERO_ID}}`, `${ZERO_ID}\n`, ZERO_ID.slice(1), '1'];
-const SHAPES = [
+const SHAPES: unknown[] = [
   ...[undefined, null, true, [], {}, [null], [[]], { length: 1e9 }, { toString: 1 }, { '\0': '\ud83d' }],
   ...[500, 501].map((length) => Array(length).fill(ZERO_ID)),
   ...[
