@@ -47,15 +47,17 @@ export class Turns {
   }
 
   async read<T>(work: (snapshot: Snapshot, connection: Connection) => Promise<T>): Promise<T> {
+    const open = async (connection: Connection): Promise<Snapshot> =>
+      this.catchUp(connection, await beginRead(connection, this.storeId));
     const done = await this.transaction(async (connection) => {
-      const snapshot = await this.catchUp(connection, await beginRead(connection, this.storeId));
+      const snapshot = await open(connection);
       const window = await this.windowOf(connection, snapshot);
       return sameWindow(window, snapshot.head) ? { value: await work(snapshot, connection) } : undefined;
     });
     if (done) return done.value;
     // The business day has turned. That is a commit of its own, so that every process agrees on when.
     await this.write(async () => {});
-    return this.read(work);
+    return this.transaction(async (connection) => work(await open(connection), connection));
   }
 
   async write<T>(

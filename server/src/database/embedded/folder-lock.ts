@@ -1,10 +1,14 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, readdir, realpath, rm, symlink } from 'node:fs/promises';
 import { connect, createServer, type Server, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { OperatorError } from '../../operator-error';
+
+const CLAIMS = 10;
+const LONGEST_PAUSE_MS = 40;
 
 export class FolderInUseError extends OperatorError {
   constructor(dataDir: string) {
@@ -66,7 +70,7 @@ async function knock(doors: Doors, names: string[]): Promise<Socket | undefined>
  * Claims a folder by listening on a socket in it, which the system closes however the process ends.
  * A claimant listens first and looks for rivals second, so two that start together cannot both win.
  */
-export function lockFolder(dataDir: string): Promise<FolderLock> {
+function claim(dataDir: string): Promise<FolderLock> {
   return withDoors(dataDir, async (doors) => {
     let visit = (socket: Socket): void => void socket.destroy();
     const server: Server = createServer((socket) => visit(socket.on('error', () => {}))).unref();
@@ -87,6 +91,18 @@ export function lockFolder(dataDir: string): Promise<FolderLock> {
     await Promise.all(others.map(doors.remove));
     return { onVisitor: (handle) => void (visit = handle), release };
   });
+}
+
+/** Claimants that start together may all give way, so each tries again after a pause of its own. */
+export async function lockFolder(dataDir: string): Promise<FolderLock> {
+  for (let claims = 1; ; claims++) {
+    try {
+      return await claim(dataDir);
+    } catch (error) {
+      if (!(error instanceof FolderInUseError) || claims === CLAIMS) throw error;
+      await setTimeout(randomInt(LONGEST_PAUSE_MS));
+    }
+  }
 }
 
 export function connectToHolder(dataDir: string): Promise<Socket | undefined> {
