@@ -75,10 +75,9 @@ export function refusal(code: RefusalCode, params: RefusalParams = {}): Refusal 
   return { code, reason, params };
 }
 
-export class Refused extends Error {
-  constructor(readonly refusal: Refusal) {
-    super(refusal.reason);
-  }
+/** Not an `Error`: a refusal is an ordinary answer, and a stack trace costs more than most rules do. */
+export class Refused {
+  constructor(readonly refusal: Refusal) {}
 }
 
 /** Ends a rule. Its draft is dropped, so a rule may refuse after it has written. */

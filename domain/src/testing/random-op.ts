@@ -3,7 +3,7 @@ import type { Dice } from '../dice';
 import { ACTION_LIST, applyOp, parseOp, type Intent } from '../ops';
 import { storeOf, type Rows } from '../rows';
 import { digestOf, settle } from '../settlement';
-import { TABLES, type Membership, type TableName } from '../tables';
+import { TABLES, type Membership, type Row, type TableName } from '../tables';
 import { addDays, businessDateOf, MINUTE, toInstant } from '../time';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
@@ -16,17 +16,17 @@ export interface Scene {
 }
 
 /** Which tables an id field can point into, by its name. A field not listed may point anywhere. */
-const TARGETS: [RegExp, RegExp][] = [
-  [/^(newId|shiftId)$/, /^shifts$/],
-  [/membershipId|memberIds|blockedId|mentions/i, /^memberships$/],
-  [/messageId|replyToId/, /^messages$/],
-  [/^sessionId$/, /^room_sessions$/],
-  [/^roomId$/, /rooms$/],
-  [/^staffProfileId$/, /^staff_profiles$/],
-  [/^rateTableId$/, /^rate_tables$/],
-  [/^teamId$/, /^teams$/],
-  [/^(queueEntryId|beforeId)$/, /^queue_entries$/],
-  [/^stayIds$/, /^assignments$/],
+const TARGETS: [RegExp, TableName[]][] = [
+  [/^(newId|shiftId)$/, ['shifts']],
+  [/membershipId|memberIds|blockedId|mentions/i, ['memberships']],
+  [/messageId|replyToId/, ['messages']],
+  [/^sessionId$/, ['room_sessions']],
+  [/^roomId$/, ['rooms', 'chat_rooms']],
+  [/^staffProfileId$/, ['staff_profiles']],
+  [/^rateTableId$/, ['rate_tables']],
+  [/^teamId$/, ['teams']],
+  [/^(queueEntryId|beforeId)$/, ['queue_entries']],
+  [/^stayIds$/, ['assignments']],
 ];
 const MAY_BE_NEW = /^(id|newId|shiftId)$/;
 const WORDS = ['Mina', '김미나', 'VIP', 'ice please', '=1+1', '👍', 'late guest'];
@@ -40,17 +40,14 @@ const SCHEMAS = new Map(
   ]),
 );
 
-function randomId(field: string, table: string, { rows, dice }: Scene): string {
-  const pattern =
-    field === 'id' ? new RegExp(`^${table}$`) : (TARGETS.find(([name]) => name.test(field))?.[1] ?? /./);
-  const ids = TABLES.filter((each) => pattern.test(each)).flatMap((each) =>
-    rows.all(each).map((row) => row.id),
-  );
-  if (ids.length === 0 || dice.chance(MAY_BE_NEW.test(field) ? 0.4 : 0.02)) return dice.id();
-  return dice.pick(dice.chance(0.6) ? ids.slice(-8) : ids);
+function randomId(field: string, table: TableName, { rows, dice }: Scene): string {
+  const tables = field === 'id' ? [table] : (TARGETS.find(([name]) => name.test(field))?.[1] ?? TABLES);
+  const known = ([] as Row[]).concat(...tables.map((each) => rows.all(each)));
+  if (known.length === 0 || dice.chance(MAY_BE_NEW.test(field) ? 0.4 : 0.02)) return dice.id();
+  return dice.pick(dice.chance(0.6) ? known.slice(-8) : known).id;
 }
 
-function randomValue(field: string, schema: JsonSchema, table: string, scene: Scene): unknown {
+function randomValue(field: string, schema: JsonSchema, table: TableName, scene: Scene): unknown {
   const { dice, now, rows } = scene;
   if (schema.anyOf) {
     const [value, other] = schema.anyOf as JsonSchema[];
