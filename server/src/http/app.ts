@@ -6,7 +6,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
-import { refuseUnreadable, wordEarlyRefusals } from './early-refusals';
+import { refuseUnreadable, refuseUnroutable, wordEarlyRefusals } from './early-refusals';
 import { sendError, tooManyRequests } from './errors';
 import { parseJsonBodies } from './json-body';
 import { BODY_BYTES, CALLS_PER_MINUTE, HEADER_BYTES, REQUEST_MS, SOCKET_MESSAGE_BYTES } from './limits';
@@ -41,7 +41,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_MS,
     http: { maxHeaderSize: HEADER_BYTES, requireHostHeader: false },
-    frameworkErrors: sendError,
+    frameworkErrors: refuseUnroutable,
     clientErrorHandler: refuseUnreadable,
     return503OnClosing: false,
   });

@@ -1,7 +1,7 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { HttpError } from './errors';
+import { HttpError, sendError } from './errors';
 
 /** Closing at once, with some of the request unread, would reset the connection and lose the answer. */
 const LINGER_MS = 2000;
@@ -29,6 +29,12 @@ export function refuseUnreadable({ code }: NodeJS.ErrnoException, socket: Duplex
         ? new HttpError(408, 'timeout', 'The request took too long to arrive.')
         : new HttpError(400, 'invalid', 'The request is not sound HTTP.'),
   );
+}
+
+/** Answers a path that cannot be decoded. No hook runs for it, so nothing else would close a socket's connection. */
+export function refuseUnroutable(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  if (request.headers.upgrade) reply.raw.once('finish', () => request.raw.socket.destroy());
+  sendError(error, request, reply);
 }
 
 /** Node and ws would refuse these by themselves, with no code or reason. */

@@ -93,6 +93,22 @@ test('a full batch of the largest board ops is within the limits, and one more o
   expect(await batch(MAX_BATCH + 1)).toMatchObject({ status: 400, body: { code: 'invalid' } });
 });
 
+test.each([
+  ['a broken path', '/ws%', {}],
+  ['an unknown path', '/nothing', {}],
+  ['no token', '/ws', { authorization: undefined }],
+  ['a bad cursor', '/ws?since=x', {}],
+  ['a bad key', '/ws', { 'sec-websocket-key': 'x' }],
+])(
+  'the server hangs up after refusing a socket with %s, or it could never stop',
+  async (_name, target, more) => {
+    const request = requestOf('GET /ws', { upgrade: true }, store.owner.token);
+    const socket = connect(new URL(server.url).port, '127.0.0.1');
+    socket.write(bytesOf({ ...request, target, headers: { ...request.headers, ...more } }));
+    expect((await socket.toArray()).join('')).toMatch(/^HTTP.1.1 40[014].*"reason"/s);
+  },
+);
+
 test('a socket that is sent a large message is closed', async () => {
   const socket = new WebSocket(`${server.url}/ws`, ['bearer', store.owner.token]);
   await once(socket, 'message');
