@@ -37,8 +37,15 @@ export function refuseUnroutable(error: FastifyError, request: FastifyRequest, r
   sendError(error, request, reply);
 }
 
-/** Node and ws would refuse these by themselves, with no code or reason. */
+/** Node and the socket libraries would turn these away by themselves, with no code or reason. */
 export function wordEarlyRefusals(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, _reply, done) =>
+    done(
+      request.ws && !request.routeOptions.config.isSocket
+        ? new HttpError(400, 'invalid', 'This address takes no Upgrade header.')
+        : undefined,
+    ),
+  );
   app.server.on('checkExpectation', (request, response) => app.routing(request, response));
   app.websocketServer.on('wsClientError', (error, socket) =>
     refuseOn(socket, new HttpError(400, 'invalid', `${error.message}.`)),

@@ -9,6 +9,9 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller<Access> | null;
   }
+  interface FastifyContextConfig {
+    isSocket?: boolean;
+  }
 }
 
 export type Route = (app: FastifyInstance, services: Services) => void;
@@ -38,11 +41,15 @@ interface Declaration<A extends Access, S extends Schemas> {
   perMinute?: number;
 }
 
-function optionsOf(route: Declaration<Access, Schemas>, services: Services): RouteShorthandOptions {
+function optionsOf(
+  route: Declaration<Access, Schemas>,
+  services: Services,
+  isSocket = false,
+): RouteShorthandOptions {
   const { body, query, params, response } = route.schema ?? {};
   return {
     bodyLimit: route.bodyLimit,
-    config: { rateLimit: route.perMinute ? { max: route.perMinute } : {} },
+    config: { isSocket, rateLimit: route.perMinute ? { max: route.perMinute } : {} },
     schema: {
       summary: route.summary,
       security: route.access === 'public' ? [] : [{ bearer: [] }],
@@ -88,7 +95,7 @@ export function defineSocket<const A extends Access, S extends Schemas = object>
 ): Route {
   return (app, services) =>
     app.route({
-      ...optionsOf(route, services),
+      ...optionsOf(route, services, true),
       method: 'GET',
       url: route.path,
       wsHandler: (socket, request) => route.handler(contextOf(request, services, { socket })),
