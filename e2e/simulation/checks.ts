@@ -1,4 +1,14 @@
 import type { Assignment, Delta, Membership, Rows } from '@sro/domain';
+import { deepStrictEqual } from 'node:assert';
+
+/** Ends the schedule with the fault's name, and the difference below it. */
+export function check(fault: string, actual: unknown, expected: unknown): void {
+  try {
+    deepStrictEqual(actual, expected);
+  } catch (error) {
+    throw new Error(`${fault}\n${(error as Error).message}`);
+  }
+}
 
 // These restate the rules on purpose, and call nothing of the domain's.
 

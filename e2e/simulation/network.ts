@@ -8,11 +8,11 @@ import {
   type Outcome,
   type WireOp,
 } from '@sro/domain';
-import { expect } from 'vitest';
 import { ApiError, noAnswer } from '../../lib/api';
 import type { Transport } from '../../lib/sync/ports';
 import { HttpError } from '../../server/src/http/errors';
 import { submitOps } from '../../server/src/store/routes';
+import { check } from './checks';
 import type { Timeline } from './timeline';
 import type { Venue } from './venue';
 
@@ -42,7 +42,8 @@ export function faultyTransport(world: World, member: Membership, isUp: () => bo
 
   function record(outcomes: Outcome[]): Outcome[] {
     for (const outcome of outcomes) {
-      expect(outcome, 'a second outcome for one op').toEqual(world.outcomes.get(outcome.clientId) ?? outcome);
+      check('a second outcome for one op', outcome, world.outcomes.get(outcome.clientId) ?? outcome);
+      check('an op that the rules took and the database refused', outcome.code === 'not_stored', false);
       world.outcomes.set(outcome.clientId, outcome);
     }
     return outcomes;
@@ -65,11 +66,15 @@ export function faultyTransport(world: World, member: Membership, isUp: () => bo
 
   function call<T>(path: string, input: unknown = {}): Promise<T> {
     return new Promise((resolve, reject) => {
-      time.after(TIMEOUT_MS, () => reject(noAnswer()));
+      const cancelTimeout = time.after(TIMEOUT_MS, () => reject(noAnswer()));
+      const request = JSON.stringify(input);
       carry(async () => {
         try {
-          const answer = await serve(path, structuredClone(input));
-          carry(() => resolve(structuredClone(answer) as T));
+          const answer = JSON.stringify(await serve(path, JSON.parse(request)));
+          carry(() => {
+            cancelTimeout();
+            resolve(JSON.parse(answer) as T);
+          });
         } catch (error) {
           if (!(error instanceof HttpError)) throw error;
           carry(() => reject(new ApiError(error.status, error.code, error.reason)));

@@ -1,15 +1,15 @@
 import { createDice, MINUTE, PING_MS, settle, toInstant, type Change, type Delta } from '@sro/domain';
-import { expect } from 'vitest';
 import type { Database } from '../../server/src/database';
-import { DAY_TOTALS, DOUBLE_BOOKED } from './checks';
+import { check, DAY_TOTALS, DOUBLE_BOOKED } from './checks';
 import { Device } from './device';
 import type { World } from './network';
 import { Timeline } from './timeline';
 import { Venue } from './venue';
 
-/** 05:56 in Seoul, so that the business day turns midway. */
-const START = Date.parse('2027-01-08T20:56:00Z');
 const STEPS = 120;
+
+/** What a schedule did. `won` is the pay that it came to. */
+export type Tally = Record<'ops' | 'refusals' | 'kills' | 'restarts' | 'won', number>;
 
 const byKey = (changes: Iterable<Change>): object =>
   Object.fromEntries([...changes].map(({ table, id, row }) => [`${table}/${id}`, row]));
@@ -21,28 +21,28 @@ async function checkDevice(
   // A removed member's queue is parked, not sent.
   if (!(await venue.stores.read(venue.storeId, ({ rows }) => rows.get('memberships', member.id)?.active)))
     return;
-  expect(engine.status().pending, 'ops still queued').toBe(0);
+  check('ops still queued', engine.status().pending, 0);
   const held = new Map(engine.records().map(({ clientId, state }) => [clientId, state]));
   for (const clientId of promised) {
-    expect(outcomes.has(clientId), 'an op that never reached the server').toBe(true);
-    expect(held.get(clientId), "the device's record of an op").toBe(
+    check('an op that never reached the server', outcomes.has(clientId), true);
+    check(
+      "the device's record of an op",
+      held.get(clientId),
       outcomes.get(clientId)?.ok ? 'accepted' : 'refused',
     );
   }
   const fresh = JSON.parse(await venue.stores.delta(member, {})) as Delta;
   const confirmed = cache.getQueryData<{ rows: Map<string, Change> }>(['confirmed-rows']);
-  expect(byKey(confirmed?.rows.values() ?? []), 'stored rows against a fresh state').toEqual(
-    byKey(fresh.changes),
-  );
+  check('stored rows against a fresh state', byKey(confirmed?.rows.values() ?? []), byKey(fresh.changes));
   const shown = fresh.changes.map((change) => ({
     ...change,
     row: engine.rows().get(change.table, change.id) ?? null,
   }));
-  expect(byKey(shown), 'shown rows against a fresh state').toEqual(byKey(fresh.changes));
+  check('shown rows against a fresh state', byKey(shown), byKey(fresh.changes));
 }
 
 async function checkMoney({ venue, time }: World, { pool }: Database): Promise<number> {
-  expect((await pool.query(DOUBLE_BOOKED, [venue.storeId])).rows, 'someone in two rooms at once').toEqual([]);
+  check('someone in two rooms at once', (await pool.query(DOUBLE_BOOKED, [venue.storeId])).rows, []);
   const days = await pool.query<{ date: string; total: number }>(DAY_TOTALS, [
     venue.storeId,
     toInstant(time.now),
@@ -51,15 +51,15 @@ async function checkMoney({ venue, time }: World, { pool }: Database): Promise<n
     const { total } = await venue.stores.read(venue.storeId, ({ rows }) =>
       settle(rows, rows.by('assignments', 'businessDate', day.date), time.now),
     );
-    expect(day, "a day's pay").toEqual({ date: day.date, total, wrong: 0 });
+    check("a day's pay", day, { date: day.date, total, wrong: 0 });
   }
   return days.rows.reduce((sum, day) => sum + day.total, 0);
 }
 
 /** Eight bad minutes for seven devices, then a calm network, and then every promise is checked. */
-export async function runSchedule(database: Database, seed: number): Promise<{ ops: number; won: number }> {
+export async function runSchedule(database: Database, seed: number): Promise<Tally> {
   const dice = createDice(seed * 7919);
-  const time = new Timeline(START);
+  const time = new Timeline();
   const venue = new Venue(database, time, dice);
   const world: World = { time, dice, venue, calm: false, outcomes: new Map() };
   await venue.open();
@@ -73,14 +73,21 @@ export async function runSchedule(database: Database, seed: number): Promise<{ o
   }
   await tick();
 
+  let [kills, restarts] = [0, 0];
   for (let step = 0; step < STEPS; step++) {
     const device = dice.pick(dice.chance(0.6) ? devices.slice(0, 3) : devices);
     device.tap();
     // A kill often comes while the tap is still being stored or sent.
     await time.pass(dice.between(0, 150));
-    if (dice.chance(0.08)) device.launch();
+    if (dice.chance(0.08)) {
+      kills++;
+      device.launch();
+    }
     if (dice.chance(device.up ? 0.05 : 0.25)) device.up = !device.up;
-    if (dice.chance(0.02)) await venue.restart();
+    if (dice.chance(0.02)) {
+      restarts++;
+      await venue.restart();
+    }
     await time.pass(dice.between(0, 8000));
   }
 
@@ -89,5 +96,6 @@ export async function runSchedule(database: Database, seed: number): Promise<{ o
   for (const device of devices) await checkDevice(world, device);
   const won = await checkMoney(world, database);
   await venue.stores.close();
-  return { ops: world.outcomes.size, won };
+  const refusals = [...world.outcomes.values()].filter(({ ok }) => !ok).length;
+  return { ops: world.outcomes.size, refusals, kills, restarts, won };
 }

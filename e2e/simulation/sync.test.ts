@@ -1,36 +1,23 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { openDatabase, type Database } from '../../server/src/database';
-import { createTestConfig } from '../../server/src/testing';
-import { runSchedule } from './schedule';
+import type { Database } from '../../server/src/database';
+import { openSharedDatabase } from './database';
+import { runSchedule, type Tally } from './schedule';
 
-const FIRST = Number(process.env.FIRST_SEED ?? 1);
-const COUNT = Number(process.env.SCHEDULES ?? 8);
-/** Schedules share a database, so that each has other stores beside it. */
-const A_DATABASE = 100;
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 let database: Database;
-let remove: () => Promise<void>;
-const done = { schedules: 0, ops: 0, won: 0 };
+const tallies: Tally[] = [];
 
-async function open() {
-  const fresh = await createTestConfig();
-  database = await openDatabase(fresh.config);
-  remove = () => database.close().then(fresh.remove);
-}
-beforeAll(open);
-afterAll(() => remove());
+beforeAll(async () => void (database = await openSharedDatabase()));
+afterAll(() => database.close());
 
-test.each(Array.from({ length: COUNT }, (_, n) => FIRST + n))(
-  'schedule %i loses, doubles and leaks nothing',
-  async (seed) => {
-    if (++done.schedules % A_DATABASE === 0) await remove().then(open);
-    const { ops, won } = await runSchedule(database, seed);
-    done.ops += ops;
-    done.won += won;
-  },
-);
+test.each(SEEDS)('schedule %i loses, doubles and leaks nothing', async (seed) => {
+  tallies.push(await runSchedule(database, seed));
+});
 
 test('the schedules did real work', () => {
-  expect(done.ops).toBeGreaterThan(30 * COUNT);
-  expect(done.won).toBeGreaterThan(0);
+  const sum = (key: keyof Tally) => tallies.reduce((total, tally) => total + tally[key], 0);
+  expect(sum('ops') - sum('refusals')).toBeGreaterThan(30 * SEEDS.length);
+  for (const key of ['refusals', 'kills', 'restarts', 'won'] as const)
+    expect(sum(key), key).toBeGreaterThan(0);
 });

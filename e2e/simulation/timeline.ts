@@ -1,3 +1,6 @@
+/** 05:56 in Seoul, so that the business day turns midway. */
+const START = Date.parse('2027-01-08T20:56:00Z');
+
 interface Event {
   at: number;
   task(): unknown;
@@ -5,9 +8,8 @@ interface Event {
 
 /** Virtual time. Events run one at a time, and each is awaited, so a seed always gives the same schedule. */
 export class Timeline {
+  now = START;
   private events: Event[] = [];
-
-  constructor(public now: number) {}
 
   after(ms: number, task: () => unknown): () => void {
     const event = { at: this.now + ms, task };

@@ -2,17 +2,18 @@ import {
   foundStore,
   intent,
   joinStore,
+  RowSet,
   type Delta,
   type Dice,
   type Intent,
   type Membership,
   type Role,
 } from '@sro/domain';
+import { once } from 'node:events';
 import type { Database } from '../../server/src/database';
 import { createStores, type Stores } from '../../server/src/store';
 import { submitOps } from '../../server/src/store/routes';
-import { expect } from 'vitest';
-import { forbiddenRows } from './checks';
+import { check, forbiddenRows } from './checks';
 import type { Timeline } from './timeline';
 
 const ROLES: Role[] = ['manager', 'manager', 'team_lead', 'sales', 'staff', 'staff'];
@@ -27,6 +28,8 @@ export class Venue {
   /** Each delta that has left the server since the last `settle`. */
   readonly sent: { member: Membership; delta: Delta }[] = [];
   readonly sockets = new Set<() => void>();
+  /** The store's rows as its commits have left them, so that a check needs no query. */
+  private readonly committed = new RowSet();
 
   constructor(
     private readonly database: Database,
@@ -41,15 +44,23 @@ export class Venue {
     for (const cut of [...this.sockets]) cut();
     await this.stores?.close();
     this.stores = await createStores({ ...this.database, listen: async () => {} }, () => this.time.now);
+    this.stores.onCommit(({ entries }) => {
+      for (const { table, id, row } of entries) this.committed.put(table, id, row);
+    });
   }
 
   /** Waits for the server's queue, and checks all that it sent against the rows as they now stand. */
   async settle(): Promise<void> {
-    const leaks = await this.stores.read(this.storeId, ({ rows }) =>
-      this.sent.flatMap(({ member, delta }) => forbiddenRows(rows, member, delta)),
-    );
-    this.sent.length = 0;
-    expect(leaks, 'rows sent to someone who may not read them').toEqual([]);
+    const { pool } = this.database;
+    for (;;) {
+      await new Promise(setImmediate);
+      if (pool.waitingCount === 0 && pool.idleCount === pool.totalCount) break;
+      await once(pool, 'release');
+    }
+    const leaks = this.sent
+      .splice(0)
+      .flatMap(({ member, delta }) => forbiddenRows(this.committed, member, delta));
+    check('rows sent to someone who may not read them', leaks, []);
   }
 
   async open(): Promise<void> {
