@@ -1,8 +1,9 @@
-import { HOUR, type Membership } from '@sro/domain';
+import { ACTION_LIST, HOUR, type Membership } from '@sro/domain';
 import { randomActionName, randomIntent } from '@sro/domain/testing';
 import { QueryClient } from '@tanstack/query-core';
 import { createEngine, type Engine } from '../../lib/sync/engine';
 import { noOtherTabs, type KeyValueStore } from '../../lib/sync/ports';
+import { actionOf } from '../../lib/sync/records';
 import { createMemoryStorage } from '../../lib/testing/memory-storage';
 import { faultyTransport, type World } from './network';
 
@@ -13,11 +14,12 @@ export class Device {
   engine!: Engine;
   cache!: QueryClient;
   up = true;
-  /** The ops that the app has told its user are saved. */
-  readonly promised = new Set<string>();
+  /** The action of each op that the app has told its user is saved, by `clientId`. */
+  readonly promised = new Map<string, string>();
   private readonly storage = createMemoryStorage();
   private readonly skew: number;
   private life = 0;
+  private lastId = '';
 
   constructor(
     private readonly world: World,
@@ -56,7 +58,7 @@ export class Device {
       },
       queryClient: this.cache,
       channel: noOtherTabs,
-      newId: dice.id,
+      newId: () => (this.lastId = dice.id()),
       random: () => dice.between(0, 999) / 1000,
     });
     void this.engine.start();
@@ -68,8 +70,14 @@ export class Device {
     const actor = engine.seat()?.me;
     if (!actor) return;
     const scene = { rows: engine.rows(), actor, now: engine.now(), dice: this.world.dice };
-    void engine.submit([randomIntent(randomActionName(scene), scene)]).then(() => {
-      for (const { clientId } of engine.records()) this.promised.add(clientId);
+    const action = randomActionName(scene);
+    const answer = engine.submit([randomIntent(action, scene)]);
+    const clientId = this.lastId;
+    void answer.then(({ ok }) => {
+      if (ok) this.promised.set(clientId, action);
+      // An op that needs a connection is noted only once it has landed, and is promised by its own answer.
+      for (const record of engine.records())
+        if (!ACTION_LIST.get(actionOf(record))?.online) this.promised.set(record.clientId, actionOf(record));
     });
   }
 }

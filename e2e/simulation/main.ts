@@ -29,6 +29,7 @@ if (!settings.success) {
 const { FIRST_SEED, SCHEDULES, WORKERS } = settings.data;
 
 const seeds = Array.from({ length: SCHEDULES }, (_, n) => FIRST_SEED + n).values();
+/** Of the schedules that passed. */
 const totals: Tally = { ops: 0, refusals: 0, kills: 0, restarts: 0, won: 0 };
 const failed: number[] = [];
 const startedAt = Date.now();
@@ -56,7 +57,7 @@ function note(seed: number, verdict: Verdict): void {
   }
   if (++done % PROGRESS_EVERY === 0 || done === SCHEDULES) {
     const seconds = Math.round((Date.now() - startedAt) / 1000);
-    console.log(`${done} of ${SCHEDULES} in ${seconds} s, ${failed.length} failed`);
+    console.log(`${done} of ${SCHEDULES} in ${seconds} s, ${failed.length} failed.`, JSON.stringify(totals));
   }
 }
 
@@ -64,7 +65,10 @@ function note(seed: number, verdict: Verdict): void {
 async function work(url: string): Promise<void> {
   let worker: ChildProcess | undefined;
   for (const seed of seeds) {
-    worker ??= fork(BUNDLE, { env: { ...process.env, TEST_DATABASE_URL: url } });
+    worker ??= fork(BUNDLE, {
+      execArgv: ['--single-threaded-gc', '--min-semi-space-size=16'],
+      env: { ...process.env, TEST_DATABASE_URL: url },
+    });
     const verdict = await verdictOf(worker, seed);
     note(seed, verdict);
     if ('fault' in verdict) {
@@ -95,11 +99,10 @@ await build({
   external: ['@node-rs/*', 'sharp'],
   banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
 });
-await withCluster(async ({ url }) => {
+await withCluster(async ({ socketUrl: url }) => {
   await skipDiskWaits(url);
   await Promise.all(Array.from({ length: WORKERS }, () => work(url)));
 }).finally(() => rm(BUNDLE));
-console.log('In the schedules that passed:', totals);
 if (failed.length > 0) {
   console.log(`Failed seeds: ${failed.sort((a, b) => a - b).join(' ')}`);
   console.log(`To run one again: FIRST_SEED=${failed[0]} SCHEDULES=1 npm run simulate`);

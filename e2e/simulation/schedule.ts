@@ -23,10 +23,10 @@ async function checkDevice(
     return;
   check('ops still queued', engine.status().pending, 0);
   const held = new Map(engine.records().map(({ clientId, state }) => [clientId, state]));
-  for (const clientId of promised) {
-    check('an op that never reached the server', outcomes.has(clientId), true);
+  for (const [clientId, action] of promised) {
+    check(`an op that never reached the server (${action})`, outcomes.has(clientId), true);
     check(
-      "the device's record of an op",
+      `the device's record of an op (${action})`,
       held.get(clientId),
       outcomes.get(clientId)?.ok ? 'accepted' : 'refused',
     );

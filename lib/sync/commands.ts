@@ -116,7 +116,7 @@ export function createCommands({ transport, timers, newId }: EngineDeps, host: C
       if (!outcome) return refused('no_answer');
       if (outcome.ok) host.update([advance(record, { state: 'accepted', updatedAt: outcome.updatedAt })]);
       else if (outcome.code === 'discarded') return refused('needs_connection');
-      await connection.pull();
+      await Promise.all([connection.pull(), outbox.flush()]);
       if (!outcome.ok) {
         return { ok: false, refusal: { code: outcome.code, reason: outcome.reason, params: outcome.params } };
       }
