@@ -35,6 +35,10 @@ const failed: number[] = [];
 const startedAt = Date.now();
 let done = 0;
 
+// Ending by the usual way stops the database, which would outlive this process.
+let interrupted = false;
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (interrupted = true));
+
 function verdictOf(worker: ChildProcess, seed: number): Promise<Verdict> {
   return new Promise((resolve) => {
     const timer = setTimeout(end, PATIENCE_S * 1000, { fault: `it did not settle in ${PATIENCE_S} s` });
@@ -48,6 +52,11 @@ function verdictOf(worker: ChildProcess, seed: number): Promise<Verdict> {
   });
 }
 
+function printProgress(): void {
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  console.log(`${done} of ${SCHEDULES} in ${seconds} s, ${failed.length} failed.`, JSON.stringify(totals));
+}
+
 function note(seed: number, verdict: Verdict): void {
   if ('fault' in verdict) {
     failed.push(seed);
@@ -55,10 +64,7 @@ function note(seed: number, verdict: Verdict): void {
   } else {
     for (const key of Object.keys(totals) as (keyof Tally)[]) totals[key] += verdict.tally[key];
   }
-  if (++done % PROGRESS_EVERY === 0 || done === SCHEDULES) {
-    const seconds = Math.round((Date.now() - startedAt) / 1000);
-    console.log(`${done} of ${SCHEDULES} in ${seconds} s, ${failed.length} failed.`, JSON.stringify(totals));
-  }
+  if (++done % PROGRESS_EVERY === 0 && done < SCHEDULES) printProgress();
 }
 
 /** Takes seeds until none is left. A failure may leave anything behind, so its process is replaced. */
@@ -70,13 +76,14 @@ async function work(url: string): Promise<void> {
       env: { ...process.env, TEST_DATABASE_URL: url },
     });
     const verdict = await verdictOf(worker, seed);
+    if (interrupted) break;
     note(seed, verdict);
     if ('fault' in verdict) {
       worker.kill('SIGKILL');
       worker = undefined;
     }
   }
-  worker?.disconnect();
+  worker?.kill();
 }
 
 /** The database never crashes here, so it need not wait for the disk. */
@@ -103,8 +110,9 @@ await withCluster(async ({ socketUrl: url }) => {
   await skipDiskWaits(url);
   await Promise.all(Array.from({ length: WORKERS }, () => work(url)));
 }).finally(() => rm(BUNDLE));
+printProgress();
 if (failed.length > 0) {
   console.log(`Failed seeds: ${failed.sort((a, b) => a - b).join(' ')}`);
   console.log(`To run one again: FIRST_SEED=${failed[0]} SCHEDULES=1 npm run simulate`);
-  process.exitCode = 1;
 }
+if (failed.length > 0 || interrupted) process.exitCode = 1;
