@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as SvgText } from 'react-native-svg';
 import type { Face } from '@/lib/attendance/fit-text';
+import { SvgText } from '@/lib/platform/svg';
 import { colors, fonts, type ColorName } from '@/lib/theme';
 
 interface DrawnTextProps {

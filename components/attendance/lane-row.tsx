@@ -1,13 +1,13 @@
 import { formatClock, MINUTE } from '@sro/domain';
-import { Fragment, memo, useDeferredValue, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { Tap, Text } from '@/components/ui';
 import { fitLine } from '@/lib/attendance/fit-text';
 import { barsOf, type Axis, type Bar } from '@/lib/attendance/lane-geometry';
 import { laneOf, type Night } from '@/lib/attendance/night';
 import { useTranslation } from '@/lib/i18n';
-import { useLive, useStore } from '@/lib/store';
+import { Path, Rect, Svg } from '@/lib/platform/svg';
+import { useLateLive, useStore } from '@/lib/store';
 import { colors } from '@/lib/theme';
 import { DrawnText } from './drawn-text';
 import type { Open } from './open';
@@ -85,12 +85,11 @@ export const LaneRow = memo(function LaneRow({ personId, night, frame, top, open
   const { t } = useTranslation();
   const { timezone } = useStore().store;
   const { axis, inset, left, width, height } = frame;
-  const latest = useLive((rows, now) => {
+  const lane = useLateLive((rows, now) => {
     const { name, shifts, stays } = laneOf(rows, personId, night, now);
     const minute = now - (now % MINUTE);
     return { name, shifts: barsOf(shifts, axis, width, minute), stays: barsOf(stays, axis, width, minute) };
   });
-  const lane = useDeferredValue(latest);
   const y = height / 2;
   const clock = (at: number | null) =>
     at === null ? t('attendance.tonight.now') : formatClock(at, timezone);

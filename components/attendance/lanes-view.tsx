@@ -1,11 +1,11 @@
 import { formatClock, MINUTE } from '@sro/domain';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { Text, useLayout } from '@/components/ui';
 import { hourMarks, xOf, type Axis } from '@/lib/attendance/lane-geometry';
 import type { LaneGroup, Night } from '@/lib/attendance/night';
 import { useTranslation } from '@/lib/i18n';
+import { Rect, Svg } from '@/lib/platform/svg';
 import { useLive, useStore } from '@/lib/store';
 import { colors, sizes, space } from '@/lib/theme';
 import { DrawnText } from './drawn-text';
@@ -71,7 +71,8 @@ export function LanesView({ groups, axis, night, open }: LanesViewProps): ReactN
     const left = view.width < 400 ? 88 : 100;
     return { axis, inset: space.lg, left, width: view.width - left - END_MARGIN, height };
   }, [axis, view.width, height]);
-  const isMeasured = frame.width > 0;
+  // Deferred, so that the rails beside the lanes show first.
+  const isMeasured = useDeferredValue(frame.width > 0) && frame.width > 0;
 
   const drawn: ReactElement[] = [];
   let top = 0;

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { fitLine, fitTwoLines, type Fitted } from '@/lib/attendance/fit-text';
 import type { TagFacts } from '@/lib/attendance/rails';
 import { arcPath } from '@/lib/attendance/ring-geometry';
 import { SMALLEST_TYPE, TAG_SHADOW, tagOutline, type TagShape } from '@/lib/attendance/tag-geometry';
 import { placeText } from '@/lib/attendance/words';
 import { useTranslation } from '@/lib/i18n';
+import { Circle, Path, Rect, Svg } from '@/lib/platform/svg';
 import { colors } from '@/lib/theme';
 import { DrawnText } from './drawn-text';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 import type { DutyCounts } from '@/lib/attendance/counts';
 import { fitLine } from '@/lib/attendance/fit-text';
 import { arcPath, ringSlices } from '@/lib/attendance/ring-geometry';
 import { useTranslation } from '@/lib/i18n';
+import { Circle, Path, Svg } from '@/lib/platform/svg';
 import { colors } from '@/lib/theme';
 import { DrawnText } from './drawn-text';
 

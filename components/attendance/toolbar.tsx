@@ -6,7 +6,7 @@ import { teamCounts, totalCounts } from '@/lib/attendance/counts';
 import { fitLine } from '@/lib/attendance/fit-text';
 import { nextUp, NO_TEAM, type Filter } from '@/lib/attendance/rails';
 import { useTranslation } from '@/lib/i18n';
-import { useLive, useRows, useStore } from '@/lib/store';
+import { useLateLive, useLateRows, useStore } from '@/lib/store';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { Legend } from './legend';
 import type { Open } from './open';
@@ -17,7 +17,7 @@ const WIDTH_FOR_NEXT_UP = 1240;
 function NextUp({ open }: { open: Open }) {
   const { t } = useTranslation();
   const { me } = useStore();
-  const next = useLive((rows, now) => {
+  const next = useLateLive((rows, now) => {
     const person = nextUp(rows, me, now);
     if (!person) return null;
     return {
@@ -56,7 +56,7 @@ export function Toolbar(props: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { me } = useStore();
   const { isCounter, gutter, width } = useLayout();
-  const teams = useRows((rows) => teamCounts(rows, me));
+  const teams = useLateRows((rows) => teamCounts(rows, me));
   const picked = teams.find((team) => (team.teamId ?? NO_TEAM) === filter.teamKey);
   const teamName = picked ? (picked.name ?? t('common.noTeam')) : t('attendance.allTeams');
   const pickTeam = {

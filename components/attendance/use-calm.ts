@@ -1,6 +1,6 @@
 import { MINUTE, type Rows } from '@sro/domain';
-import { useCallback, useDeferredValue } from 'react';
-import { useLive, useRows } from '@/lib/store';
+import { useCallback } from 'react';
+import { useLateRows, useLive } from '@/lib/store';
 
 /**
  * For what reads everybody's rows. The selector runs once a minute and on a change, not on every tick, and
@@ -8,5 +8,5 @@ import { useLive, useRows } from '@/lib/store';
  */
 export function useCalm<T>(select: (rows: Rows, minute: number) => T): T {
   const minute = useLive((_rows, now) => now - (now % MINUTE));
-  return useDeferredValue(useRows(useCallback((rows) => select(rows, minute), [select, minute])));
+  return useLateRows(useCallback((rows) => select(rows, minute), [select, minute]));
 }

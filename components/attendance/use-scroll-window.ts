@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const STEP = 200;
@@ -22,10 +22,12 @@ export function useScrollWindow(): ScrollWindow {
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);
+  // What is in view is drawn first.
+  const margin = useDeferredValue(height > 0) ? MARGIN : 0;
   return {
     width,
     height,
-    isNear: (y, tall) => y + tall > top - MARGIN && y < top + height + MARGIN,
+    isNear: (y, tall) => y + tall > top - margin && y < top + height + margin,
     scrollProps: {
       onLayout({ nativeEvent: { layout } }) {
         setWidth(Math.floor(layout.width));

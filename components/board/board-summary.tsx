@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { summaryOf } from '@/lib/board/cards';
 import { useTranslation } from '@/lib/i18n';
 import { dateLabel } from '@/lib/i18n/dates';
-import { useLive, useStore } from '@/lib/store';
+import { useLateLive, useStore } from '@/lib/store';
 
 /** The night in one line, for use inside a Text. It follows the clock by itself. */
 export function BoardSummary({ brief }: { brief?: boolean }): ReactNode {
   const { t, i18n } = useTranslation();
   const { role } = useStore().me;
-  const { date, clock, occupied, rooms, running } = useLive(summaryOf);
+  const { date, clock, occupied, rooms, running } = useLateLive(summaryOf);
   const whose = role === 'team_lead' || role === 'sales' ? role : 'running';
   return [
     ...(brief ? [] : [dateLabel(date, i18n.language), clock]),

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Tap, Text } from '@/components/ui';
 import type { CardView, PartyView } from '@/lib/board/cards';
-import { useDesk, useIsPicked } from '@/lib/board/desk';
+import { useDesk, useSomebodyPicked } from '@/lib/board/desk';
 import { readyRoom } from '@/lib/board/plans';
 import { runPlan } from '@/lib/board/use-plan';
 import { useTranslation } from '@/lib/i18n';
@@ -74,7 +74,7 @@ export function StartOffer({ roomId }: { roomId: string }): ReactNode {
 
 /** Rings a room that can take the picked people at once. Only this redraws when somebody is picked. */
 export function TargetRing(): ReactNode {
-  return useIsPicked() ? <View style={styles.ring} /> : null;
+  return useSomebodyPicked() ? <View style={styles.ring} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,11 @@ import { refusal } from '@sro/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Sheet, Text } from '@/components/ui';
-import { useDesk } from '@/lib/board/desk';
+import { useDesk, useLatePicks } from '@/lib/board/desk';
 import { namesOf } from '@/lib/board/people';
 import { useTranslation } from '@/lib/i18n';
 import { refusalText, useRows } from '@/lib/store';
 import { sizes } from '@/lib/theme';
-import { useObservable } from '@/lib/use-observable';
 import { RatePicker, useRates } from './rate-picker';
 
 interface PickLineProps {
@@ -22,7 +21,7 @@ export function PickLine({ idle, news }: PickLineProps): ReactNode {
   const { t } = useTranslation();
   const desk = useDesk();
   const [choosing, setChoosing] = useState(false);
-  const { staffProfileIds, rateTableId } = useObservable(desk.picks);
+  const { staffProfileIds, rateTableId } = useLatePicks((picks) => picks);
   const names = useRows((rows) => namesOf(rows, staffProfileIds));
   const rates = useRates(rateTableId);
   const count = staffProfileIds.length;

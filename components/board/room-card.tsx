@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, PendingMark, Tap, Text } from '@/components/ui';
 import { cardOf } from '@/lib/board/cards';
 import { useDesk } from '@/lib/board/desk';
-import { METRICS, type Density } from '@/lib/board/grid';
+import { chipHeightFor, METRICS, type Density } from '@/lib/board/grid';
 import { useTranslation } from '@/lib/i18n';
 import { rightClick } from '@/lib/platform/desktop';
 import { useLive, usePending } from '@/lib/store';
@@ -18,9 +18,11 @@ const STRIPES = { empty: undefined, occupied: 'crimson', cleaning: 'amber' } as 
 interface RoomCardProps {
   roomId: string;
   density: Density;
+  /** The least that its line is high. */
+  height: number;
 }
 
-export const RoomCard = memo(function RoomCard({ roomId, density }: RoomCardProps): ReactNode {
+export const RoomCard = memo(function RoomCard({ roomId, density, height }: RoomCardProps): ReactNode {
   const { t } = useTranslation();
   const desk = useDesk();
   const target = useDropTarget(roomId);
@@ -30,6 +32,7 @@ export const RoomCard = memo(function RoomCard({ roomId, density }: RoomCardProp
   if (!card) return null;
 
   const { label, status, party, chips } = card;
+  const chipHeight = chipHeightFor(density, height, chips.length);
   const dense = density === 'dense';
   const packed = dense && party !== null && status === 'occupied';
   const statusText = t(`board.status.${status}`);
@@ -74,7 +77,7 @@ export const RoomCard = memo(function RoomCard({ roomId, density }: RoomCardProp
         {chips.length > 0 && (
           <View style={{ gap: METRICS[density].chipGap }}>
             {chips.map((chip) => (
-              <StayChip key={chip.id} roomId={roomId} chip={chip} density={density} />
+              <StayChip key={chip.id} roomId={roomId} chip={chip} density={density} height={chipHeight} />
             ))}
           </View>
         )}

@@ -7,8 +7,6 @@ import { space } from '@/lib/theme';
 import { useDropArea } from './drag';
 import { RoomCard } from './room-card';
 
-/** Rooms past these are drawn as they are scrolled to. */
-const DRAWN_AT_ONCE = 30;
 /** Keeps a card's ring and shadow inside the list, which clips them. */
 export const GRID_INSET = space.sm;
 
@@ -36,8 +34,8 @@ export const RoomGrid = memo(function RoomGrid(props: RoomGridProps): ReactNode 
         testID="room-grid"
         data={lines}
         keyExtractor={(_, index) => String(index)}
-        initialNumToRender={Math.ceil(DRAWN_AT_ONCE / columns)}
-        windowSize={2}
+        initialNumToRender={Math.ceil(height / (minHeight + gap))}
+        windowSize={density === 'touch' ? 3 : 2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={header ? <>{header}</> : null}
@@ -45,7 +43,7 @@ export const RoomGrid = memo(function RoomGrid(props: RoomGridProps): ReactNode 
           <View style={[styles.line, { gap }, index > 0 && { marginTop: gap }]}>
             {Array.from({ length: columns }, (_, column) => (
               <View key={item[column] ?? column} style={[styles.cell, { minHeight }]}>
-                {item[column] && <RoomCard roomId={item[column]} density={density} />}
+                {item[column] && <RoomCard roomId={item[column]} density={density} height={minHeight} />}
               </View>
             ))}
           </View>

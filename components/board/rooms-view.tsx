@@ -18,6 +18,7 @@ import { WaitingDrawer } from './waiting-drawer';
 import { WaitingStrip } from './waiting-strip';
 
 const DRAWER_WIDTH = 270;
+const PAIRED_DRAWER_WIDTH = 380;
 
 function NoRooms({ role }: { role: Role }) {
   const { t } = useTranslation();
@@ -48,6 +49,10 @@ function Board({ roomIds }: { roomIds: string[] }) {
     height: height - insets.top - sizes.header - 2 * space.lg - bottomSpace,
   };
   const grid = gridFor(roomIds.length, area, isCounter && hasMouse);
+  // Names go two to a line where the wider drawer leaves every room in its place.
+  const narrower = { ...area, width: area.width - PAIRED_DRAWER_WIDTH + DRAWER_WIDTH };
+  const isDense = grid.density === 'dense';
+  const isPaired = isDense && gridFor(roomIds.length, narrower, true).columns === grid.columns;
   const margins = {
     paddingHorizontal: gutter - GRID_INSET,
     paddingTop: isCounter ? space.lg - GRID_INSET : 0,
@@ -64,7 +69,12 @@ function Board({ roomIds }: { roomIds: string[] }) {
         <View style={[styles.fill, { paddingBottom: bottomSpace - (isCounter ? GRID_INSET : 0) }]}>
           <View style={[styles.rooms, margins]}>
             <RoomGrid roomIds={roomIds} {...grid} height={area.height} header={summary} />
-            {beside && <WaitingDrawer dense={grid.density === 'dense'} style={styles.drawer} />}
+            {beside && (
+              <WaitingDrawer
+                place={isPaired ? 'paired' : isDense ? 'dense' : 'drawer'}
+                style={[styles.drawer, isPaired && styles.paired]}
+              />
+            )}
           </View>
           {seesWaiting && !isCounter && <WaitingStrip />}
         </View>
@@ -84,5 +94,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   rooms: { flex: 1, flexDirection: 'row' },
   drawer: { width: DRAWER_WIDTH, margin: GRID_INSET },
+  paired: { width: PAIRED_DRAWER_WIDTH },
   summary: { fontSize: 14, paddingBottom: space.sm },
 });

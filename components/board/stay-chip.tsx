@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, PendingMark, Tap, Text } from '@/components/ui';
 import type { ChipView } from '@/lib/board/cards';
 import { useDesk } from '@/lib/board/desk';
-import { METRICS, type Density } from '@/lib/board/grid';
+import type { Density } from '@/lib/board/grid';
 import { useTranslation } from '@/lib/i18n';
 import { rightClick } from '@/lib/platform/desktop';
 import { usePending } from '@/lib/store';
@@ -14,10 +14,11 @@ interface StayChipProps {
   roomId: string;
   chip: ChipView;
   density: Density;
+  height: number;
 }
 
 /** A person in a room. The line along its foot fills up towards the next block. */
-export const StayChip = memo(function StayChip({ roomId, chip, density }: StayChipProps): ReactNode {
+export const StayChip = memo(function StayChip({ roomId, chip, density, height }: StayChipProps): ReactNode {
   const { t } = useTranslation();
   const desk = useDesk();
   const pending = usePending('assignments', chip.id);
@@ -35,12 +36,7 @@ export const StayChip = memo(function StayChip({ roomId, chip, density }: StayCh
       onPress={() => desk.tapChip(roomId, id)}
       onLongPress={openMenu}
       {...rightClick(openMenu)}
-      style={[
-        styles.chip,
-        !stacked && styles.line,
-        warning && styles.warning,
-        { minHeight: METRICS[density].chip },
-      ]}
+      style={[styles.chip, !stacked && styles.line, warning && styles.warning, { minHeight: height }]}
     >
       <View style={[styles.line, !stacked && styles.fill]}>
         <Text variant="strong" numberOfLines={1} style={[styles.name, size]}>

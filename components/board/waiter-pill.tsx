@@ -8,9 +8,11 @@ import { scrollAxis } from '@/lib/platform/desktop';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { useDragging } from './drag';
 
+/** In the phone's strip, in the drawer, or in the drawer of a dense board: one or two to a line. */
+export type WaiterPlace = 'strip' | 'drawer' | 'dense' | 'paired';
+
 interface WaiterPillProps extends Waiter {
-  /** In the phone's strip, in the drawer, or in the drawer of a dense board. */
-  place: 'strip' | 'drawer' | 'dense';
+  place: WaiterPlace;
   /** Enter would pick this name. */
   next?: boolean;
   onTapped?(): void;
@@ -28,7 +30,7 @@ export const WaiterPill = memo(function WaiterPill(props: WaiterPillProps): Reac
 
   const content = (
     <>
-      <View style={[styles.rank, place === 'dense' && styles.smallRank]}>
+      <View style={[styles.rank, (place === 'dense' || place === 'paired') && styles.smallRank]}>
         {picked ? (
           <Icon name="check" size={16} />
         ) : (
@@ -92,6 +94,14 @@ const styles = StyleSheet.create({
   strip: { maxWidth: 230, marginRight: space.sm },
   drawer: { marginBottom: space.sm },
   dense: { minHeight: 32, marginBottom: space.xs, paddingLeft: 2 },
+  paired: {
+    minHeight: 32,
+    width: '49%',
+    gap: space.xs,
+    marginBottom: space.xs,
+    paddingLeft: 2,
+    paddingRight: space.sm,
+  },
   next: { backgroundColor: colors.navySoft },
   picked: { backgroundColor: colors.navy },
   rank: {

@@ -1,31 +1,32 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { IconButton, SearchField, Text, useSheetOpen } from '@/components/ui';
-import { useDesk, useIsPicked } from '@/lib/board/desk';
+import { useDesk, useSomebodyPicked } from '@/lib/board/desk';
 import { useTyping } from '@/lib/board/use-typing';
 import { countOf, waitingTeams } from '@/lib/board/waiting';
 import { useTranslation } from '@/lib/i18n';
 import { hasMouse, navigationKeys, useTypingFocus } from '@/lib/platform/desktop';
-import { useLive } from '@/lib/store';
+import { useLateLive } from '@/lib/store';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { DragSource } from './drag';
 import { PickLine } from './pick-line';
+import type { WaiterPlace } from './waiter-pill';
 import { NobodyWaiting, WaitingList } from './waiting-list';
 
 interface WaitingDrawerProps {
-  dense?: boolean;
+  place?: Exclude<WaiterPlace, 'strip'>;
   /** Given where the drawer covers the rooms, so that it gets out of the way once a name is picked. */
   onClose?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function WaitingDrawer({ dense, onClose, style }: WaitingDrawerProps): ReactNode {
+export function WaitingDrawer({ place = 'drawer', onClose, style }: WaitingDrawerProps): ReactNode {
   const { t } = useTranslation();
   const { canWrite } = useDesk();
   const field = useRef<TextInput>(null);
-  const waiting = useLive(waitingTeams);
+  const waiting = useLateLive(waitingTeams);
   const { text, type, press, enter, teams, nextId, news } = useTyping(waiting);
-  const somebodyPicked = useIsPicked();
+  const somebodyPicked = useSomebodyPicked();
   const covered = useSheetOpen();
   useTypingFocus(field, !covered);
 
@@ -33,9 +34,7 @@ export function WaitingDrawer({ dense, onClose, style }: WaitingDrawerProps): Re
     type('');
     onClose?.();
   };
-  const list = (
-    <WaitingList teams={teams} place={dense ? 'dense' : 'drawer'} nextId={nextId} onTapped={onTapped} />
-  );
+  const list = <WaitingList teams={teams} place={place} nextId={nextId} onTapped={onTapped} />;
 
   return (
     <View testID="waiting" style={[styles.drawer, style]}>

@@ -1,50 +1,82 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Fragment, memo, useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { Button, Text, useLayout } from '@/components/ui';
 import { useDesk } from '@/lib/board/desk';
-import type { Waiter, WaitingTeam } from '@/lib/board/waiting';
+import { countOf, firstWaiting, type WaitingTeam } from '@/lib/board/waiting';
 import { useTranslation } from '@/lib/i18n';
 import { useRows } from '@/lib/store';
 import { space } from '@/lib/theme';
-import { WaiterPill } from './waiter-pill';
+import { WaiterPill, type WaiterPlace } from './waiter-pill';
+
+/** No name takes less than this of the list's length. */
+const LEAST_LENGTH: Record<WaiterPlace, number> = { strip: 60, drawer: 52, dense: 36, paired: 18 };
 
 interface WaitingListProps {
   teams: WaitingTeam[];
-  place: 'strip' | 'drawer' | 'dense';
+  place: WaiterPlace;
   nextId?: string;
   onTapped?(): void;
 }
 
+/** Draws a window's worth of names, and as many again whenever their end is scrolled near. */
 export function WaitingList({ teams, place, nextId, onTapped }: WaitingListProps): ReactNode {
   const { t } = useTranslation();
+  const { width, height } = useLayout();
+  const [windows, setWindows] = useState(1);
   const strip = place === 'strip';
-  const items = teams.flatMap((team): (WaitingTeam | Waiter)[] => [team, ...team.people]);
+  const drawn = firstWaiting(teams, windows * Math.ceil((strip ? width : height) / LEAST_LENGTH[place]));
+
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const [axis, side] = strip ? (['x', 'width'] as const) : (['y', 'height'] as const);
+    const isNearEnd = contentSize[side] - contentOffset[axis] < 2 * layoutMeasurement[side];
+    if (isNearEnd && countOf(drawn) < countOf(teams)) setWindows(windows + 1);
+  };
 
   return (
-    <FlatList
+    <ScrollView
       testID="waiting-list"
       aria-label={t('board.waiting.list')}
       horizontal={strip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={30}
-      windowSize={3}
-      data={items}
-      extraData={nextId}
-      keyExtractor={({ id }) => id ?? 'no-team'}
-      renderItem={({ item }) =>
-        'people' in item ? (
-          <Text variant="label" color="white" numberOfLines={1} style={strip ? styles.beside : styles.above}>
-            {item.name ?? t('common.noTeam')}
-          </Text>
-        ) : (
-          <WaiterPill {...item} place={place} next={item.id === nextId} onTapped={onTapped} />
-        )
-      }
-    />
+      scrollEventThrottle={32}
+      onScroll={onScroll}
+      contentContainerStyle={place === 'paired' && styles.pairs}
+    >
+      {drawn.map(({ id, name, people }) => (
+        <Fragment key={id ?? 'no-team'}>
+          <TeamName name={name} strip={strip} />
+          {people.map((person) => (
+            <WaiterPill
+              key={person.id}
+              {...person}
+              place={place}
+              next={person.id === nextId}
+              onTapped={onTapped}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </ScrollView>
   );
 }
+
+const TeamName = memo(function TeamName({ name, strip }: { name: string | null; strip: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Text variant="label" color="white" numberOfLines={1} style={strip ? styles.beside : styles.above}>
+      {name ?? t('common.noTeam')}
+    </Text>
+  );
+});
 
 export function NobodyWaiting({ inLine }: { inLine?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +100,8 @@ export function NobodyWaiting({ inLine }: { inLine?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  above: { fontSize: 15, paddingVertical: 6 },
+  pairs: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  above: { width: '100%', fontSize: 15, paddingVertical: 6 },
   beside: { maxWidth: 96, alignSelf: 'center', paddingLeft: space.xs, paddingRight: space.sm },
   nobody: { flexGrow: 1, minHeight: 44, alignItems: 'center', justifyContent: 'center', gap: space.md },
   inLine: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: space.md },

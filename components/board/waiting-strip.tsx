@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { Overlay } from '@/components/ui/overlay';
-import { useDesk, useIsPicked } from '@/lib/board/desk';
+import { useDesk, useSomebodyPicked } from '@/lib/board/desk';
 import { countOf, waitingTeams } from '@/lib/board/waiting';
 import { useTranslation } from '@/lib/i18n';
-import { useLive } from '@/lib/store';
+import { useLateLive } from '@/lib/store';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import { DragSource } from './drag';
 import { PickLine } from './pick-line';
@@ -19,8 +19,8 @@ export function WaitingStrip(): ReactNode {
   const { canWrite } = useDesk();
   const { top, bottom } = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
-  const teams = useLive(waitingTeams);
-  const somebodyPicked = useIsPicked();
+  const teams = useLateLive(waitingTeams);
+  const somebodyPicked = useSomebodyPicked();
   const close = () => setOpen(false);
   const list = <WaitingList teams={teams} place="strip" />;
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/i18n';
@@ -61,7 +61,8 @@ function ToastPill({ toast: { id, text, tone = 'info', action, expiresAt } }: { 
 
 /** Beside the tab bar where there is room, else over the header: never over rooms or waiting names. */
 export function ToastHost(): ReactNode {
-  const shown = useObservable(toasts);
+  // What a toast reports is drawn first.
+  const shown = useDeferredValue(useObservable(toasts));
   const { width, gutter } = useLayout();
   const { top } = useSafeAreaInsets();
   if (shown.length === 0) return null;

@@ -16,15 +16,15 @@ export function isOverlong(clockedInAt: Instant | null, now: number): boolean {
 
 /** Those who are waiting, longest wait first and probably forgotten clock-outs last. */
 export function waitingOrder(people: readonly StaffProfile[], now: number): StaffProfile[] {
-  return people
-    .filter((person) => person.dutyState === 'waiting')
-    .sort(
-      (a, b) =>
-        Number(isOverlong(a.clockedInAt, now)) - Number(isOverlong(b.clockedInAt, now)) ||
-        compareText(a.waitingSince ?? '', b.waitingSince ?? '') ||
-        compareNames(a.displayName, b.displayName) ||
-        compareText(a.id, b.id),
-    );
+  const waiting = people.filter((person) => person.dutyState === 'waiting');
+  const overlong = new Set(waiting.filter((person) => isOverlong(person.clockedInAt, now)));
+  return waiting.sort(
+    (a, b) =>
+      Number(overlong.has(a)) - Number(overlong.has(b)) ||
+      compareText(a.waitingSince ?? '', b.waitingSince ?? '') ||
+      compareNames(a.displayName, b.displayName) ||
+      compareText(a.id, b.id),
+  );
 }
 
 /** The rooms in use, in board order. */

@@ -1,5 +1,6 @@
 import { isManager } from '@sro/domain';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { afterFrame } from '@/lib/after-frame';
 import { observable, type Observable } from '@/lib/observable';
 import { haptic } from '@/lib/platform/haptics';
 import type { StoreHandle } from '@/lib/store';
@@ -100,11 +101,18 @@ export function useDesk(): Desk {
   return desk;
 }
 
-/** Whether this person is picked or, without an id, whether anybody is. */
-export function useIsPicked(staffProfileId?: string): boolean {
+export function useIsPicked(staffProfileId: string): boolean {
   const { picks } = useDesk();
-  return useSyncExternalStore(picks.subscribe, () => {
-    const ids = picks.get().staffProfileIds;
-    return staffProfileId === undefined ? ids.length > 0 : ids.includes(staffProfileId);
-  });
+  return useSyncExternalStore(picks.subscribe, () => picks.get().staffProfileIds.includes(staffProfileId));
+}
+
+/** For what may follow a tap by a frame, so that the tapped name or the new chip shows first. */
+export function useLatePicks<T>(select: (picks: Picks) => T): T {
+  const { picks } = useDesk();
+  const subscribe = useMemo(() => afterFrame(picks.subscribe), [picks]);
+  return useSyncExternalStore(subscribe, () => select(picks.get()));
+}
+
+export function useSomebodyPicked(): boolean {
+  return useLatePicks(({ staffProfileIds }) => staffProfileIds.length > 0);
 }

@@ -6,17 +6,18 @@ interface Metrics {
   gap: number;
   /** A card's height without its chips. */
   frame: number;
-  /** A chip's height, and the space below it. */
+  /** A chip's least and greatest height, and the space below it. */
   chip: number;
+  tallChip: number;
   chipGap: number;
   /** How many people a card should hold before it has to grow. */
   people: number;
 }
 
 export const METRICS: Record<Density, Metrics> = {
-  touch: { minWidth: 158, gap: 10, frame: 100, chip: 44, chipGap: 4, people: 1 },
-  roomy: { minWidth: 240, gap: 14, frame: 100, chip: 36, chipGap: 4, people: 3 },
-  dense: { minWidth: 212, gap: 10, frame: 60, chip: 26, chipGap: 2, people: 4 },
+  touch: { minWidth: 158, gap: 10, frame: 100, chip: 44, tallChip: 44, chipGap: 4, people: 1 },
+  roomy: { minWidth: 240, gap: 14, frame: 100, chip: 36, tallChip: 44, chipGap: 4, people: 3 },
+  dense: { minWidth: 212, gap: 10, frame: 60, chip: 26, tallChip: 34, chipGap: 2, people: 4 },
 };
 
 const MAX_WIDTH = 400;
@@ -36,6 +37,12 @@ export interface Grid {
 function cardHeight(density: Density, people: number): number {
   const { frame, chip, chipGap } = METRICS[density];
   return frame + people * (chip + chipGap);
+}
+
+/** Chips grow into the space that a card of this height has to spare. */
+export function chipHeightFor(density: Density, height: number, people: number): number {
+  const { frame, chip, tallChip, chipGap } = METRICS[density];
+  return Math.max(chip, Math.min(tallChip, Math.floor((height - frame) / people) - chipGap));
 }
 
 function mostColumns(density: Density, width: number): number {

@@ -41,3 +41,13 @@ export function isWaiting(rows: Rows, staffProfileId: string): boolean {
 export function countOf(teams: readonly WaitingTeam[]): number {
   return teams.reduce((count, { people }) => count + people.length, 0);
 }
+
+/** The start of the list: its first `count` people, under their teams. */
+export function firstWaiting(teams: readonly WaitingTeam[], count: number): WaitingTeam[] {
+  return teams
+    .map((team, index) => {
+      const left = Math.max(0, count - countOf(teams.slice(0, index)));
+      return { ...team, people: team.people.slice(0, left) };
+    })
+    .filter(({ people }) => people.length > 0);
+}

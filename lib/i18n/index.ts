@@ -1,5 +1,6 @@
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { observable } from '../observable';
+import { useObservable } from '../use-observable';
 import { en } from './locales/en';
 import { ko } from './locales/ko';
 
@@ -14,7 +15,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, ko: { translation: ko } },
   lng: 'en',
   fallbackLng: 'en',
@@ -26,4 +27,17 @@ void i18n.use(initReactI18next).init({
 /** For code outside components. Components use `useTranslation`, which follows a change of language. */
 export const t = i18n.t;
 
-export { useTranslation } from 'react-i18next';
+interface Translator {
+  t: TFunction;
+  i18n: { language: string };
+}
+
+// Both are new for each language, so that whatever was memoised on them is worked out again.
+const translatorNow = (): Translator => ({ t: t.bind(null) as TFunction, i18n: { language: i18n.language } });
+const translator = observable(translatorNow());
+i18n.on('languageChanged', () => translator.set(translatorNow()));
+
+/** One translator for all components: react-i18next makes one for each, and a board has hundreds. */
+export function useTranslation(): Translator {
+  return useObservable(translator);
+}

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import type { Rows } from '@sro/domain';
 import type { Engine } from '@/lib/sync';
-import type { Reading } from '@/lib/sync/shown-rows';
+import type { Reading } from '@/lib/sync/watched-rows';
 
 export type Selector<T> = (rows: Rows, now: number) => T;
 export type Selection<T> = (engine: Engine, select: Selector<T>, tick: number) => T;

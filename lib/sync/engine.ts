@@ -11,10 +11,12 @@ import type { EngineDeps } from './ports';
 import { LANES, needsReview, type OpRecord } from './records';
 import { createReplica, type Position } from './replica';
 import { createSender } from './sender';
-import type { Reading } from './shown-rows';
+import type { Reading } from './watched-rows';
 import { createView, memberOf } from './view';
 
 const CACHE_DELAY_MS = 2000;
+/** Writing the cache holds up the screen for longer the more rows it has, so a large one is written less often. */
+const CACHE_DELAY_MS_A_ROW = 5;
 
 export interface SyncStatus {
   online: boolean;
@@ -154,7 +156,8 @@ export function createEngine(deps: EngineDeps): Engine {
     settle(delta.outcomes);
     emit({ type: 'lost', records: lost });
     if (delta.from === null) saveAfter(0);
-    else if (!cancelSave && delta.updatedAt !== before?.updatedAt) saveAfter(CACHE_DELAY_MS);
+    else if (!cancelSave && delta.updatedAt !== before?.updatedAt)
+      saveAfter(Math.max(CACHE_DELAY_MS, replica.size() * CACHE_DELAY_MS_A_ROW));
   }
 
   function saveAfter(ms: number): void {

@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/query-core';
-import { RowSet, type Change, type Delta, type RowRef, type Rows, type TableName } from '@sro/domain';
+import type { Change, Delta, RowRef, Rows, TableName } from '@sro/domain';
 import type { Snapshot } from './disk';
+import { createWatchedRows, rowKey, type Reading } from './watched-rows';
 
 const STATE_KEY = ['confirmed-rows'];
 /** The first part of the key of every query whose answer goes into the history layer. */
@@ -16,13 +17,12 @@ interface State extends Position {
   rows: Map<string, Change>;
 }
 
-export function rowKey(table: string, id: string): string {
-  return `${table}/${id}`;
-}
-
 /** What the server has confirmed: the rows of `/state`, over the older rows that screens have fetched. */
 export interface Replica {
   rows: Rows;
+  read(): Reading;
+  /** How many rows a snapshot has. */
+  size(): number;
   position(): Position | null;
   snapshot(): Snapshot | null;
   apply(delta: Pick<Delta, 'from' | 'updatedAt' | 'scope' | 'changes' | 'history'>): void;
@@ -34,7 +34,7 @@ export interface Replica {
 }
 
 export function createReplica(client: QueryClient): Replica {
-  const rows = new RowSet();
+  const { rows, put, read } = createWatchedRows();
   const history = new Map<string, Change>();
   let touched: RowRef[] = [];
 
@@ -48,7 +48,7 @@ export function createReplica(client: QueryClient): Replica {
     const confirmed = state()?.rows;
     for (const ref of refs) {
       const key = rowKey(ref.table, ref.id);
-      rows.put(ref.table, ref.id, (confirmed?.get(key) ?? history.get(key))?.row ?? null);
+      put(ref.table, ref.id, (confirmed?.get(key) ?? history.get(key))?.row ?? undefined);
       touched.push(ref);
     }
   }
@@ -74,6 +74,8 @@ export function createReplica(client: QueryClient): Replica {
 
   return {
     rows,
+    read,
+    size: () => state()?.rows.size ?? 0,
     holdHistory,
     renew() {
       renewHistory();

@@ -10,8 +10,8 @@ import {
   type Rows,
 } from '@sro/domain';
 import { wireOp, type OpRecord } from './records';
-import { rowKey, type Replica } from './replica';
-import { createShownRows, type ShownRows } from './shown-rows';
+import type { Replica } from './replica';
+import { createWatchedRows, rowKey, type WatchedRows } from './watched-rows';
 
 /** Runs an op on the layer, as of its tap, so that running it again gives the same rows. */
 export function play(layer: RowSet, record: OpRecord, actor: Membership): Result<{ changes: RowChange[] }> {
@@ -33,8 +33,11 @@ export function memberOf(rows: Rows, userId: string): Membership | undefined {
 }
 
 /** The confirmed rows with the device's own ops replayed over them. */
-export interface View extends Pick<ShownRows, 'rows' | 'read'> {
-  /** Ops added at the end are played on top of what is there; any other change replays them all. */
+export interface View extends Pick<WatchedRows, 'rows' | 'read'> {
+  /**
+   * Ops added at the end are played on top of what is there. All are played again when one of them has
+   * left, or when a confirmed row that they read has changed.
+   */
   refresh(ops: readonly OpRecord[]): void;
   isPending(table: string, id: string): boolean;
 }
@@ -45,9 +48,10 @@ interface Played {
 }
 
 export function createView(replica: Replica, userId: string): View {
-  const shown = createShownRows();
+  const shown = createWatchedRows();
   const pendingKeys = new Set<string>();
-  let layer = new RowSet(replica.rows);
+  let basis = replica.read();
+  let layer = new RowSet(basis.rows);
   let played: Played[] = [];
 
   function mark({ record, written }: Played): void {
@@ -58,9 +62,10 @@ export function createView(replica: Replica, userId: string): View {
 
   function refresh(ops: readonly OpRecord[]): void {
     let touched = replica.takeTouched();
-    if (touched.length > 0 || played.some(({ record }, index) => record.payload !== ops[index]?.payload)) {
+    if (basis.isStale() || played.some(({ record }, index) => record.payload !== ops[index]?.payload)) {
       touched = touched.concat(played.flatMap(({ written }) => written));
-      layer = new RowSet(replica.rows);
+      basis = replica.read();
+      layer = new RowSet(basis.rows);
       played = [];
       pendingKeys.clear();
     } else if (played.some(({ record }, index) => record !== ops[index])) {
@@ -69,7 +74,7 @@ export function createView(replica: Replica, userId: string): View {
       played.forEach(mark);
     }
 
-    const actor = memberOf(replica.rows, userId);
+    const actor = memberOf(basis.rows, userId);
     for (const record of ops.slice(played.length)) {
       const result = actor && play(layer, record, actor);
       const step = { record, written: result?.ok ? result.changes : [] };

@@ -1,21 +1,24 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { RowSet, type Row, type Rows, type TableName } from '@sro/domain';
-import { rowKey } from './replica';
 
-/** One run of a selector: the rows to hand it, and whether anything that it read has changed since. */
+export function rowKey(table: string, id: string): string {
+  return `${table}/${id}`;
+}
+
+/** One run of a selector or of ops: the rows to hand it, and whether anything that it read has changed since. */
 export interface Reading {
   rows: Rows;
   isStale(): boolean;
 }
 
-/** The rows on screen. A row that is put again unchanged keeps its identity and wakes no reader. */
-export interface ShownRows {
+/** Rows that know what was read of them. A row that is put again unchanged keeps its identity and wakes no reader. */
+export interface WatchedRows {
   rows: Rows;
   put(table: TableName, id: string, row: Row | undefined): void;
   read(): Reading;
 }
 
-export function createShownRows(): ShownRows {
+export function createWatchedRows(): WatchedRows {
   const rows = new RowSet();
   const changedAt = new Map<string, number>();
   const searchedFields = new Map<TableName, Set<string>>();

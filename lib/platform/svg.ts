@@ -1,0 +1,1 @@
+export { Circle, Path, Rect, Svg, Text as SvgText } from 'react-native-svg';
