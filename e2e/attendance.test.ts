@@ -1,7 +1,7 @@
 import { intent } from '@sro/domain';
 import { expect, test } from 'vitest';
 import { attendanceOf, openAttendance } from './attendance-page';
-import { useApp } from './harness';
+import { keepToasts, useApp } from './harness';
 
 const app = useApp();
 
@@ -150,6 +150,7 @@ test('a roster, a change of team, an archive and a team clock-out all work offli
   await board.sheet().getByRole('radio', { name: 'Night' }).click();
   await board.press('Save');
   await expect(board.ring('Night, 0 of 2')).toBeVisible();
+  await keepToasts(board.page);
   await board.press('Archive');
   await board.page.getByTestId('dialog').getByRole('button', { name: 'Archive' }).click();
   await expect(board.tag('Hana Lee')).toBeHidden();

@@ -2,16 +2,14 @@ import { intent } from '@sro/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { openAttendance } from './attendance-page';
-import { TONIGHT, useApp } from './harness';
-import { card, chip, tapRoom, waiter } from './harness/board';
+import { keepToasts, TONIGHT, useApp } from './harness';
+import { card, chip, tapRoom, undo, waiter } from './harness/board';
 
 const app = useApp();
 
 /** The topmost sheet holds the last button of a name. */
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const total = (page, room) => card(page, room).getByTestId('room-total');
-const undo = (page, text) =>
-  page.getByTestId('toast').filter({ hasText: text }).getByRole('button', { name: 'Undo' }).click();
 const staysOf = (store) => () => store.rows('assignments');
 
 async function save(page, action, fields, button = 'Save') {
@@ -28,6 +26,12 @@ async function night() {
   const room3 = await store.startRoom(3, { minutesAgo: 120 });
   const room5 = await store.startRoom(5, { minutesAgo: 120 });
   return { store, mina, sora, room3, room5 };
+}
+
+async function openCounter(store) {
+  const { page } = await app.open(store.owner, { size: 'counter' });
+  await keepToasts(page);
+  return page;
 }
 
 const addRate = (store, name, pricePerBlock) =>
@@ -77,7 +81,7 @@ test("a person's attendance sheet starts an empty room for them, at a picked rat
 
 test('a missed party is recorded with its stay, beside the party that is in the room now', async () => {
   const { store, mina, room3, room5 } = await night();
-  const { page } = await app.open(store.owner, { size: 'counter' });
+  const page = await openCounter(store);
   await tapRoom(page, 3);
   await save(page, 'Record a missed party', {
     Headcount: '6',
@@ -96,10 +100,41 @@ test('a missed party is recorded with its stay, beside the party that is in the 
   await expect(total(page, 3)).toHaveText('₩0');
 });
 
+test('Undo voids a recorded party, but not one that has since been given a stay', async () => {
+  const { store, mina, room3, room5 } = await night();
+  const page = await openCounter(store);
+  const recorded = async () =>
+    (await store.rows('room_sessions')).filter(({ id }) => id !== room3 && id !== room5);
+  const record = () =>
+    save(page, 'Record a missed party', {
+      Headcount: '6',
+      'Check-in time': '19:05',
+      'Check-out time': '1950',
+    });
+  await tapRoom(page, 3);
+  await record();
+  await expect.poll(recorded).toMatchObject([{ headcount: 6, voidReason: null }]);
+  await undo(page, 'recorded');
+  await expect.poll(recorded).toMatchObject([{ voidReason: 'Undone' }]);
+  await expect(page.getByTestId('room-sheet')).toContainText('4 guests');
+  await expect(page.getByTestId('room-sheet').getByText('6 guests')).toBeHidden();
+  await expect(card(page, 3)).toContainText('Occupied');
+
+  await record();
+  await expect.poll(recorded).toHaveLength(2);
+  const { id: sessionId, checkInAt, checkOutAt } = (await recorded()).find(({ voidReason }) => !voidReason);
+  const stay = { id: randomUUID(), sessionId, staffProfileId: mina, startAt: checkInAt, endAt: checkOutAt };
+  await store.owner.send(intent('assignments', 'record', stay));
+  await expect(page.getByTestId('room-sheet').getByText('Mina')).toBeVisible();
+  await undo(page, 'recorded');
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await store.rows('assignments')).toMatchObject([{ voidReason: null }]);
+});
+
 test('Void party takes its stays out of the totals and sends its staff back to wait', async () => {
   const { store, mina, room3 } = await night();
   await store.assign(mina, room3, { minutesAgo: 40 });
-  const { page } = await app.open(store.owner, { size: 'counter' });
+  const page = await openCounter(store);
   await tapRoom(page, 3);
   await press(page, 'Void party');
   await expect(page.getByText('all its stays, ₩100,000, will count nowhere')).toBeVisible();
@@ -113,7 +148,7 @@ test('Void party takes its stays out of the totals and sends its staff back to w
 test('Wrong room carries a finished stay and its amount to another party, and Undo brings it back', async () => {
   const { store, mina, room3, room5 } = await night();
   await store.assign(mina, room3, { minutesAgo: 40 });
-  const { page } = await app.open(store.owner, { size: 'counter' });
+  const page = await openCounter(store);
   await chip(page, 3, 'Mina').click();
   await press(page, 'Check out');
   await expect(waiter(page, 'Mina')).toBeVisible();
@@ -133,7 +168,7 @@ test('Undo takes back Edit times, Edit party and a recorded stay', async () => {
   const [{ startAt }] = await store.rows('assignments');
   const party = async () => (await store.rows('room_sessions')).find(({ id }) => id === room3);
   const { checkInAt } = await party();
-  const { page } = await app.open(store.owner, { size: 'counter' });
+  const page = await openCounter(store);
 
   await chip(page, 3, 'Mina').click();
   await save(page, 'Edit times', { Start: '20:30', End: '21:45' });

@@ -2,15 +2,14 @@ import { intent } from '@sro/domain';
 import { ok } from '@sro/server/testing/index';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { drag, longPress, useApp } from './harness';
-import { card, chip, place, tapRoom, waiter } from './harness/board';
+import { drag, keepToasts, longPress, useApp } from './harness';
+import { card, chip, place, tapRoom, undo, waiter } from './harness/board';
 
 const app = useApp();
 
 /** The topmost sheet holds the last button of a name. */
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const undo = (page) => press(page, 'Undo');
 
 /** Mina, Sora and Yuna on duty and parties in rooms 3 and 5, on the counter and on a manager's phone. */
 async function night({ minaInFor = undefined as number | undefined } = {}) {
@@ -25,6 +24,7 @@ async function night({ minaInFor = undefined as number | undefined } = {}) {
     app.open(manager, { size: 'phone' }),
   ]);
   const [counter, phone] = devices.map(({ page }) => page);
+  await Promise.all([counter, phone].map(keepToasts));
   const stay = async () => (await store.rows('assignments')).find(({ id }) => id === stayId);
   return { store, devices, counter, phone, mina, room3, stayId, stay };
 }
@@ -38,7 +38,7 @@ test('acceptance check 3: two taps place a person, at 0 min and in_room, and Und
   await expect(chip(counter, 3, 'Mina')).toContainText('0 min');
   expect((await profile()).dutyState).toBe('in_room');
 
-  await undo(phone);
+  await undo(phone, 'Mina placed');
   await expect(waiter(counter, 'Mina')).toBeVisible();
   expect(await profile()).toMatchObject({ dutyState: 'waiting', waitingSince });
 });
@@ -61,7 +61,7 @@ test('acceptance check 4: 61 minutes show ₩150,000 and the arithmetic; accepta
     expect.objectContaining({ overrideAmount: 120_000, overrideReason: 'Regular' }),
   );
 
-  await undo(phone);
+  await undo(phone, '₩120,000');
   await expect(card(counter, 3).getByTestId('room-total')).toHaveText('₩150,000');
 });
 
@@ -110,19 +110,19 @@ test('field case 6: a move bills two legs that meet exactly; Wrong room, Check o
   await expect(chip(phone, 5, 'Mina')).toContainText('0 min');
   const second = (await store.rows('assignments')).find(({ id }) => id !== stayId);
   expect(await stay()).toMatchObject({ computedAmount: 50_000, endAt: second.startAt });
-  await undo(counter);
+  await undo(counter, 'Mina moved');
   await expect(chip(phone, 3, 'Mina')).toContainText('₩50,000');
 
   await menu(3, 'Wrong room');
   await press(counter, 'Room 1, Empty');
   await press(counter, 'Start room');
   await expect(chip(phone, 1, 'Mina')).toContainText('₩50,000');
-  await undo(counter);
+  await undo(counter, 'Mina corrected');
   await expect(card(phone, 1)).toContainText('Empty');
 
   await menu(3, 'Check out');
   await expect(waiter(phone, 'Mina')).toBeVisible();
-  await undo(counter);
+  await undo(counter, 'Mina checked out');
   await expect(chip(phone, 3, 'Mina')).toContainText('₩50,000');
 
   await menu(3, 'Void');
@@ -160,7 +160,7 @@ test('names are dragged by mouse and by finger, alone or together, and typed in 
   await waiter(counter, 'Sora').click();
   await drag(waiter(counter, 'Yuna'), card(counter, 5));
   await expect(card(phone, 5).getByTestId('chip')).toHaveCount(2);
-  await undo(counter);
+  await undo(counter, 'placed in room 5');
   await expect(waiter(counter, 'Sora')).toBeVisible();
 
   await counter.keyboard.type('sor\n1\n');
@@ -191,7 +191,7 @@ test('a party moves, is edited, gains a missed stay and checks out, and its room
   await press(counter, 'Move party');
   await press(counter, 'Room 2, Empty');
   await expect(chip(phone, 2, 'Mina')).toContainText('₩100,000');
-  await undo(counter);
+  await undo(counter, 'moved');
   await expect(card(phone, 2)).toContainText('Empty');
 
   await tapRoom(counter, 3);
@@ -208,7 +208,7 @@ test('a party moves, is edited, gains a missed stay and checks out, and its room
 
   await press(counter, 'Check out room');
   await expect(card(phone, 3)).toContainText('Cleaning');
-  await undo(counter);
+  await undo(counter, 'checked out');
   await expect(chip(phone, 3, 'Mina')).toContainText('₩100,000');
   await tapRoom(counter, 3);
   await press(counter, 'Check out room');
@@ -248,4 +248,29 @@ test('30 rooms, with four people in every line of them, fit 1920×1080', async (
   expect(await page.getByTestId('room-grid').evaluate((grid) => grid.scrollHeight - grid.clientHeight)).toBe(
     0,
   );
+});
+
+test('26 waiting people fit the drawer at 1920×1080, and a longer list is drawn as it is scrolled', async () => {
+  const store = await app.createStore({ rooms: 30 });
+  const hire = (from, to) =>
+    store.owner.send(
+      ...Array.from({ length: to - from }, (_, index) => ({
+        id: randomUUID(),
+        displayName: `Staff ${from + index}`,
+      })).flatMap((person) => [
+        intent('staff_profiles', 'create', person),
+        intent('staff_profiles', 'clock_in', { id: person.id }),
+      ]),
+    );
+  await hire(0, 26);
+  const { page } = await app.open(store.owner, { size: 'wideCounter' });
+  const [list, names] = [page.getByTestId('waiting-list'), page.getByTestId('waiter')];
+  await expect(names).toHaveCount(26);
+  expect(await list.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
+
+  await hire(26, 90);
+  await expect(page.getByText('Waiting · 90')).toBeVisible();
+  expect(await names.count()).toBeLessThan(90);
+  await names.last().scrollIntoViewIfNeeded();
+  await expect(names).toHaveCount(90);
 });

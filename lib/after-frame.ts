@@ -38,6 +38,7 @@ export function afterFrame(subscribe: Subscribe): Subscribe {
     return () => {
       stop();
       waiting.delete(task);
+      isScheduled &&= waiting.size > 0;
     };
   };
 }

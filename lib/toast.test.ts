@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { showToast, toasts } from './toast';
 
 const undo = { label: 'Undo', run() {} };
@@ -19,4 +19,15 @@ test('plain news pushes away neither an Undo nor a refusal, and a repeat shows o
   showToast({ text: 'Copied' });
   showToast({ text: 'Saved' });
   expect(shown()).toEqual(['Refused', 'Hana is in room 3', 'Saved']);
+});
+
+test('news goes after 4 seconds, and an Undo after 8', () => {
+  vi.useFakeTimers();
+  showToast({ text: 'Hana is in room 3', action: undo });
+  showToast({ text: 'Copied' });
+  vi.advanceTimersByTime(7999);
+  expect(shown()).toEqual(['Hana is in room 3']);
+  vi.advanceTimersByTime(1);
+  expect(shown()).toEqual([]);
+  vi.useRealTimers();
 });

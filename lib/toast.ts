@@ -8,12 +8,11 @@ export interface ToastRequest {
 
 export interface Toast extends ToastRequest {
   id: number;
-  expiresAt: number;
 }
 
 const MAX_SHOWN = 3;
 const GLANCE_MS = 4000;
-const READ_MS = 8000;
+export const READ_MS = 8000;
 
 export const toasts = observable<Toast[]>([]);
 let lastId = 0;
@@ -26,7 +25,8 @@ export function showToast(request: ToastRequest): void {
     earlier.text === request.text ||
     (!isProblem(earlier) && !isProblem(request) && (!earlier.action || request.action !== undefined));
   const lifetime = request.action || isProblem(request) ? READ_MS : GLANCE_MS;
-  const toast = { ...request, id: ++lastId, expiresAt: Date.now() + lifetime };
+  const toast = { ...request, id: ++lastId };
+  setTimeout(() => dismissToast(toast.id), lifetime);
   toasts.set([...toasts.get().filter((earlier) => !replaced(earlier)), toast].slice(-MAX_SHOWN));
 }
 

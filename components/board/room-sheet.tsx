@@ -20,14 +20,16 @@ export function RoomSheet({ roomId, onClose }: { roomId: string; onClose(): void
   const { submit, problem } = useSheetPlan(onClose);
   const [recording, setRecording] = useState(false);
   // The sheet stays with the party that it opened on, so a button never acts on guests who came since.
-  const [sessionId, setSessionId] = useState(() => {
+  const [openedId] = useState(() => {
     const opened = rows().get('rooms', roomId);
     return opened && sessionShownIn(rows(), opened)?.id;
   });
+  const [pickedId, setPickedId] = useState(openedId);
   const { room, session, facts, closed, others } = useLive((held, now) => {
     const { firstDay } = windowAt(held, now);
     const parties = latestFirst(held.held('room_sessions', 'roomId', roomId));
-    const shown = parties.find(({ id }) => id === sessionId);
+    // A picked party can be voided, as a recorded one is by Undo.
+    const shown = parties.find(({ id }) => id === pickedId) ?? parties.find(({ id }) => id === openedId);
     return {
       room: held.get('rooms', roomId),
       session: shown,
@@ -53,7 +55,7 @@ export function RoomSheet({ roomId, onClose }: { roomId: string; onClose(): void
   );
   const showRecorded = (id: string) => {
     setRecording(false);
-    setSessionId(id);
+    setPickedId(id);
   };
 
   return (
@@ -82,7 +84,7 @@ export function RoomSheet({ roomId, onClose }: { roomId: string; onClose(): void
         <PartyActions key={session.id} room={room} session={session} submit={submit} onGone={onClose} />
       )}
       {others.length > 0 && (
-        <PartyList title={t('board.party.others')} sessionIds={others} onPick={setSessionId} />
+        <PartyList title={t('board.party.others')} sessionIds={others} onPick={setPickedId} />
       )}
       {canWrite && (
         <Button

@@ -20,15 +20,13 @@ const LOOKS = {
 
 const MIN_CORNER_WIDTH = 340;
 
-function ToastPill({ toast: { id, text, tone = 'info', action, expiresAt } }: { toast: Toast }) {
+function ToastPill({ toast: { id, text, tone = 'info', action } }: { toast: Toast }) {
   const { t } = useTranslation();
   const { icon, ground, ink } = LOOKS[tone];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(() => dismissToast(id), expiresAt - Date.now());
-    return () => clearTimeout(timer);
-  }, [id, text, expiresAt]);
+  }, [text]);
 
   const act = () => {
     dismissToast(id);

@@ -19,3 +19,7 @@ export async function place(page: Page, name: string, room: number | string): Pr
   await waiter(page, name).click();
   await tapRoom(page, room);
 }
+
+/** Presses Undo on the toast with these words. Call `keepToasts` first. */
+export const undo = (page: Page, words: string): Promise<void> =>
+  page.getByTestId('toast').filter({ hasText: words }).getByRole('button', { name: 'Undo' }).click();

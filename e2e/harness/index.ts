@@ -10,6 +10,7 @@ export type { Device } from './device';
 export type { TestStore } from './store';
 export { drag, longPress } from './gestures';
 export { signIn } from './sign-in';
+export { keepToasts } from './toasts';
 export { TONIGHT };
 
 const FAILURE_PICTURES = join(import.meta.dirname, '../../.cache/failures');
