@@ -2,7 +2,7 @@ import { createDice } from '@sro/domain';
 import type pg from 'pg';
 import { openDatabase, type Database } from '../../server/src/database';
 import { createTestConfig } from '../../server/src/testing/test-server';
-import { Timeline } from './timeline';
+import { DAY_TURNS, Timeline } from './timeline';
 import { Venue } from './venue';
 
 /**
@@ -29,7 +29,7 @@ export async function openSharedDatabase(): Promise<Database> {
   const { config, remove } = await createTestConfig();
   const database = await openDatabase(config);
   fixRowOrder(database.pool);
-  const neighbour = new Venue(database, new Timeline(), createDice(0));
+  const neighbour = new Venue(database, new Timeline(DAY_TURNS), createDice(0));
   await neighbour.open();
   await neighbour.stores.close();
   return { ...database, close: () => database.close().then(remove) };

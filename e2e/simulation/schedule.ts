@@ -3,10 +3,13 @@ import type { Database } from '../../server/src/database';
 import { check, DAY_TOTALS, DOUBLE_BOOKED } from './checks';
 import { Device } from './device';
 import type { World } from './network';
-import { Timeline } from './timeline';
+import { DAY_TURNS, Timeline } from './timeline';
 import { Venue } from './venue';
 
-const STEPS = 120;
+const LONGEST_PAUSE_MS = 8000;
+
+/** Every tenth schedule is a long one. */
+const tapsOf = (seed: number): number => (seed % 10 === 0 ? 120 : 40);
 
 /** What a schedule did. `won` is the pay that it came to. */
 export type Tally = Record<'ops' | 'refusals' | 'kills' | 'restarts' | 'won', number>;
@@ -56,10 +59,12 @@ async function checkMoney({ venue, time }: World, { pool }: Database): Promise<n
   return days.rows.reduce((sum, day) => sum + day.total, 0);
 }
 
-/** Eight bad minutes for seven devices, then a calm network, and then every promise is checked. */
+/** Some bad minutes for seven devices, then a calm network, and then every promise is checked. */
 export async function runSchedule(database: Database, seed: number): Promise<Tally> {
   const dice = createDice(seed * 7919);
-  const time = new Timeline();
+  const taps = tapsOf(seed);
+  // The business day turns about midway.
+  const time = new Timeline(DAY_TURNS - (taps * LONGEST_PAUSE_MS) / 4);
   const venue = new Venue(database, time, dice);
   const world: World = { time, dice, venue, calm: false, outcomes: new Map() };
   await venue.open();
@@ -74,7 +79,7 @@ export async function runSchedule(database: Database, seed: number): Promise<Tal
   await tick();
 
   let [kills, restarts] = [0, 0];
-  for (let step = 0; step < STEPS; step++) {
+  for (let tap = 0; tap < taps; tap++) {
     const device = dice.pick(dice.chance(0.6) ? devices.slice(0, 3) : devices);
     device.tap();
     // A kill often comes while the tap is still being stored or sent.
@@ -88,7 +93,7 @@ export async function runSchedule(database: Database, seed: number): Promise<Tal
       restarts++;
       await venue.restart();
     }
-    await time.pass(dice.between(0, 8000));
+    await time.pass(dice.between(0, LONGEST_PAUSE_MS));
   }
 
   world.calm = true;

@@ -3,7 +3,7 @@ import type { Database } from '../../server/src/database';
 import { openSharedDatabase } from './database';
 import { runSchedule, type Tally } from './schedule';
 
-const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+const SEEDS = [10, 20, 30, 40, 50, 60, 70, 80];
 
 let database: Database;
 const tallies: Tally[] = [];

@@ -1,5 +1,5 @@
-/** 05:56 in Seoul, so that the business day turns midway. */
-const START = Date.parse('2027-01-08T20:56:00Z');
+/** 06:00 in Seoul. */
+export const DAY_TURNS = Date.parse('2027-01-08T21:00:00Z');
 
 interface Event {
   at: number;
@@ -8,8 +8,9 @@ interface Event {
 
 /** Virtual time. Events run one at a time, and each is awaited, so a seed always gives the same schedule. */
 export class Timeline {
-  now = START;
   private events: Event[] = [];
+
+  constructor(public now: number) {}
 
   after(ms: number, task: () => unknown): () => void {
     const event = { at: this.now + ms, task };
