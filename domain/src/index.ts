@@ -13,6 +13,7 @@ export * from './money';
 export * from './names';
 export * from './ops';
 export * from './order';
+export * from './packed-frames';
 export * from './refusals';
 export * from './reports';
 export * from './rows';

@@ -1,4 +1,4 @@
-import type { Frame } from '@sro/domain';
+import { createUnpacker, PACKED } from '@sro/domain';
 import type { Api } from '../api';
 import type { Transport } from './ports';
 
@@ -8,9 +8,11 @@ export function networkTransport(api: Api, token: string, storeId: string): Tran
     get: api.get,
     post: api.post,
     connect(cursor, listener) {
-      const address = api.url('/ws', { ...cursor, storeId }).replace(/^http/, 'ws');
+      const address = api.url('/ws', { ...cursor, storeId, frames: PACKED }).replace(/^http/, 'ws');
       const socket = new WebSocket(address, ['bearer', token]);
-      socket.onmessage = ({ data }) => listener.onFrame(JSON.parse(String(data)) as Frame);
+      const unpack = createUnpacker();
+      socket.binaryType = 'arraybuffer';
+      socket.onmessage = ({ data }) => listener.onFrame(unpack(new Uint8Array(data as ArrayBuffer)));
       socket.onclose = ({ code }) => listener.onClose(code);
       return () => socket.close();
     },

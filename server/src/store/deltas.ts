@@ -13,7 +13,7 @@ import {
   type Outcome,
   type Viewer,
 } from '@sro/domain';
-import { commitAt, readJournal, type Commit } from './journal';
+import { commitAt, readJournal, tagsOf, type Commit } from './journal';
 import { outcomeOf, outcomesSince } from './receipts';
 import type { Connection } from './row-sql';
 import type { Reader, Snapshot } from './snapshot';
@@ -21,14 +21,23 @@ import type { Reader, Snapshot } from './snapshot';
 /** The members of a delta that hold lists, as JSON. */
 export type Lists = string;
 
+interface Share {
+  rows: string;
+  /** The lists of a viewer who has no outcome in the commit, if they hold anything. */
+  alone: Lists | undefined;
+}
+
 const NOTHING: Lists = '"changes":[],"outcomes":[]';
 
-/** Cuts viewers' shares from a commit. Each form of a row is written as JSON once, however many get it. */
+/** Cuts viewers' shares from a commit. Each row and each share is written as JSON once, however many get it. */
 export function createCutter(
   { entries, receipts }: Commit,
   cursor: Instant,
 ): (viewer: Viewer) => Lists | undefined {
   const rows = foldJournal(entries).map((entry) => ({ entry, json: {} as Partial<Record<Access, string>> }));
+  const named = tagsOf({ entries, receipts: [] });
+  const authors = [...new Set(entries.flatMap(({ was, audience }) => [was?.author ?? '', audience.author ?? '']))];
+  const shares = new Map<string, Share>();
   const outcomes = new Map<string, Outcome[]>();
   for (const receipt of receipts) {
     const outcome = outcomeOf(receipt);
@@ -44,12 +53,22 @@ export function createCutter(
     return text;
   }
 
+  function cut(viewer: Viewer): Share {
+    const [changes, history] = [list(viewer, stateAccess), list(viewer, historyAccess)];
+    const rows = `"changes":[${changes}],${history && `"history":[${history}],`}`;
+    return { rows, alone: changes || history ? `${rows}"outcomes":[]` : undefined };
+  }
+
   return (viewer) => {
-    const changes = list(viewer, stateAccess);
-    const history = list(viewer, historyAccess);
+    // Viewers get the same rows if they agree on every tag and author that the commit names.
+    const kind = [
+      ...named.filter((tag) => viewer.tags.has(tag)),
+      ...authors.filter((author) => viewer.blocked.has(author)),
+    ].join();
+    const share = shares.get(kind) ?? cut(viewer);
+    shares.set(kind, share);
     const own = outcomes.get(viewer.member.id);
-    if (!changes && !history && !own) return undefined;
-    return `"changes":[${changes}],${history && `"history":[${history}],`}"outcomes":${JSON.stringify(own ?? [])}`;
+    return own ? `${share.rows}"outcomes":${JSON.stringify(own)}` : share.alone;
   };
 }
 

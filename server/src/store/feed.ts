@@ -1,5 +1,6 @@
-import { SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
-import { createCutter, deltaMembers, deltaSince } from './deltas';
+import { FRAME_DICTIONARY, SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
+import { deflateRawSync } from 'node:zlib';
+import { createCutter, deltaMembers, deltaSince, type Lists } from './deltas';
 import type { Commit } from './journal';
 import type { Snapshot } from './snapshot';
 import type { Turns } from './turns';
@@ -8,8 +9,18 @@ const TRY_AGAIN_LATER = 1013;
 
 /** One socket, as the feed sees it. */
 export interface Outlet {
-  send(frame: string): void;
+  /** Takes packed frames in place of text. */
+  packed?: boolean;
+  send(frame: string | Uint8Array): void;
   close(code: number): void;
+}
+
+function pack(frame: string): Uint8Array {
+  return deflateRawSync(frame, { dictionary: FRAME_DICTIONARY, level: 4, memLevel: 5 });
+}
+
+function send(outlet: Outlet, frame: string): void {
+  outlet.send(outlet.packed ? pack(frame) : frame);
 }
 
 interface Subscriber extends Cursor {
@@ -47,6 +58,15 @@ export class Feed {
     const { clock } = snapshot.head;
     const cut = createCutter(commit, clock);
     const now = toInstant(this.now());
+    // Packed deltas leave out the socket's own cursor, so sockets with the same share get the same bytes.
+    const packed = new Map<Lists, Uint8Array>();
+    function packedDelta(lists: Lists): Uint8Array {
+      const frame =
+        packed.get(lists) ?? pack(`{"type":"delta","updatedAt":"${clock}","serverTime":"${now}",${lists}}`);
+      packed.set(lists, frame);
+      return frame;
+    }
+
     for (const subscriber of this.subscribers) {
       if (subscriber.behind) continue;
       const reader = snapshot.reader(subscriber.membershipId);
@@ -56,9 +76,10 @@ export class Feed {
       }
       const lists = cut(reader.viewer);
       if (!lists) continue;
-      const members = deltaMembers(subscriber.since ?? null, clock, reader.scope, now, lists);
+      const { outlet, since = null } = subscriber;
       subscriber.since = clock;
-      subscriber.outlet.send(`{"type":"delta",${members}}`);
+      if (outlet.packed) outlet.send(packedDelta(lists));
+      else outlet.send(`{"type":"delta",${deltaMembers(since, clock, reader.scope, now, lists)}}`);
     }
   }
 
@@ -66,7 +87,7 @@ export class Feed {
     const frame: Frame = { type: 'notify', ...notice };
     for (const subscriber of this.subscribers) {
       if (subscriber.settled && subscriber.membershipId === membershipId)
-        subscriber.outlet.send(JSON.stringify(frame));
+        send(subscriber.outlet, JSON.stringify(frame));
     }
   }
 
@@ -74,7 +95,7 @@ export class Feed {
     const serverTime = toInstant(this.now());
     for (const { outlet, since, behind } of this.subscribers) {
       if (!behind && since)
-        outlet.send(JSON.stringify({ type: 'ping', updatedAt: since, serverTime } satisfies Frame));
+        send(outlet, JSON.stringify({ type: 'ping', updatedAt: since, serverTime } satisfies Frame));
     }
   }
 
@@ -100,7 +121,7 @@ export class Feed {
       });
       if (!next) return this.drop(subscriber, SOCKET_NOT_A_MEMBER);
       Object.assign(subscriber, { since: next.since, scope: next.scope, behind: false, settled: true });
-      subscriber.outlet.send(`{"type":"delta",${next.members}}`);
+      send(subscriber.outlet, `{"type":"delta",${next.members}}`);
     };
     turns.enqueue(task).catch(() => this.drop(subscriber, TRY_AGAIN_LATER));
   }

@@ -1,5 +1,6 @@
-import { cursorSchema, idField, PING_MS, SOCKET_SIGNED_OUT } from '@sro/domain';
+import { cursorSchema, idField, PACKED, PING_MS, SOCKET_SIGNED_OUT } from '@sro/domain';
 import type { WebSocket } from 'ws';
+import { z } from 'zod';
 import { identify } from '../http/access';
 import { defineSocket, type Route } from '../http/route';
 import type { Outlet } from './feed';
@@ -7,9 +8,10 @@ import type { Outlet } from './feed';
 /** How far a socket may fall behind, beyond its largest frame, before it is dropped. It catches up on return. */
 const BACKLOG_BYTES = 512 * 1024;
 
-function outletOf(socket: WebSocket): Outlet {
+function outletOf(socket: WebSocket, packed: boolean): Outlet {
   let largest = 0;
   return {
+    packed,
     send(frame) {
       if (socket.bufferedAmount > BACKLOG_BYTES + largest) return socket.terminate();
       largest = Math.max(largest, frame.length);
@@ -41,10 +43,10 @@ export const socketRoute: Route = (app, services) => {
     path: '/ws',
     access: 'member',
     summary: 'A WebSocket of delta, notify and ping frames',
-    schema: { query: cursorSchema.extend({ storeId: idField.optional() }) },
+    schema: { query: cursorSchema.extend({ storeId: idField.optional(), frames: z.literal(PACKED).optional() }) },
     async handler({ socket, user, member, query, request }) {
       tokens.set(socket, user.tokenId);
-      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket));
+      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket, query.frames === PACKED));
       socket.on('close', () => {
         tokens.delete(socket);
         unsubscribe();
