@@ -12,6 +12,8 @@ const EARLIEST_YEAR = '2000';
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// No script piles this many accents on one letter, and composing them takes time by the square of their number.
+const PILED_MARKS = /(?:^|\P{M})\p{M}{65}/u;
 const GAPS = /[\s\u0001-\u001f\u007f\u3164]+/g;
 
 /** One line as it is stored: NFC, single spaces, and none of the unseen marks that pasting brings. */
@@ -24,11 +26,15 @@ export function compact(text: string): string {
   return cleanLine(text).normalize('NFKC').toLowerCase().replace(/ /g, '');
 }
 
+function isSoundText(text: string): boolean {
+  return !UNSTORABLE.test(text) && !PILED_MARKS.test(text.replace(INVISIBLE, ''));
+}
+
 function cleanedText(clean: (text: string) => string, min: number, max: number): z.ZodString {
   return z
     .string()
     .max(max * 8, { error: 'too_long', abort: true })
-    .refine((text) => !UNSTORABLE.test(text), { error: 'bad_text', abort: true })
+    .refine(isSoundText, { error: 'bad_text', abort: true })
     .overwrite(clean)
     .refine((text) => [...text].length >= min, min > 1 ? 'too_short' : 'required')
     .refine((text) => [...text].length <= max, 'too_long');

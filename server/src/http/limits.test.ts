@@ -1,4 +1,4 @@
-import { intent, MAX_BATCH } from '@sro/domain';
+import { intent, MAX_BATCH, storeChatId } from '@sro/domain';
 import { randomUUID as id } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { ok, setUpStore, startTestServer } from '../testing';
+import { text, tryOp } from '../testing/chat';
 import { bytesOf, RawJson, requestOf, sendRaw } from '../testing/raw-request';
 import {
   BODY_BYTES,
@@ -91,6 +92,15 @@ test('a full batch of the largest board ops is within the limits, and one more o
     Array(MAX_BATCH).fill('not_found'),
   );
   expect(await batch(MAX_BATCH + 1)).toMatchObject({ status: 400, body: { code: 'invalid' } });
+});
+
+test.each([
+  [64, '', 200],
+  [65, '', 400],
+  [65, '\u200b', 400],
+])('a message with %i accents on one letter, parted by %j, gets %i', async (count, between, status) => {
+  const body = `a${Array(count).fill('\u0301').join(between)}`;
+  expect(await tryOp(store.owner, text(storeChatId(store.storeId), body))).toMatchObject({ status });
 });
 
 test.each([

@@ -13,7 +13,7 @@ export const thumbnailPath = (dataDir: string, key: string): string => `${mediaP
 
 /** The end of a name that is too long is kept, for its extension. */
 function tidyName(name: string): string {
-  const whole = cleanLine(name.replace(/[\0\ud800-\udfff]/gu, ''));
+  const whole = cleanLine(name.slice(-8 * NAME_LETTERS).replace(/[\0\ud800-\udfff]/gu, ''));
   return [...whole].slice(-NAME_LETTERS).join('') || 'file';
 }
 
