@@ -309,6 +309,17 @@ describe('actions that need a connection', () => {
     expect(engine.rows().get('memberships', nari.member.id).role).toBe('sales');
   });
 
+  test('are on record in a slow storage by the time that they return', async () => {
+    const { server, device, engine } = await setUpNight();
+    const nari = server.addMember('staff', 'Nari');
+    const { multiSet, items } = device.storage;
+    device.storage.multiSet = (pairs) =>
+      new Promise((wake) => setTimeout(wake, 100)).then(() => multiSet(pairs));
+    const stored = engine.submit([promote(nari)]).then(() => [...items.values()].join());
+    await pass(1000);
+    expect(await stored).toContain('set_role');
+  });
+
   test('a day is not confirmed while this device has board ops to send', async () => {
     const { server, engine, assign } = await setUpNight();
     server.routes['/ops'] = failing;
