@@ -17,7 +17,8 @@ function appSource(root) {
 /** One module with all that `contents` needs, and no more. */
 function shaken(root, contents) {
   const stdin = { contents, resolveDir: root };
-  return buildSync({ stdin, bundle: true, format: 'esm', external: ['react'], write: false }).outputFiles[0].text;
+  return buildSync({ stdin, bundle: true, format: 'esm', external: ['react'], write: false }).outputFiles[0]
+    .text;
 }
 
 /**
