@@ -1,4 +1,4 @@
-import type { Cursor, Delta, Frame, Row } from '@sro/domain';
+import { createUnpacker, PACKED, type Cursor, type Delta, type Frame, type Row } from '@sro/domain';
 import { randomInt } from 'node:crypto';
 import { WebSocket } from 'ws';
 import type { Member } from './set-up-store';
@@ -23,7 +23,7 @@ export interface Follower {
   close(): void;
 }
 
-/** Keeps a member's rows from a socket alone. When it is cut off it connects again, from its cursor. */
+/** Keeps a member's rows from a socket alone, in the frames that the app uses. When it is cut off it connects again, from its cursor. */
 export function follow(member: Pick<Member, 'token'>, nextUrl: () => string, retryMs = () => 50): Follower {
   const rows: RowsByKey = new Map();
   const counts = { connections: 0, deltas: 0, wholeStates: 0, gaps: 0 };
@@ -42,8 +42,12 @@ export function follow(member: Pick<Member, 'token'>, nextUrl: () => string, ret
 
   function connect(): void {
     if (closed) return;
-    socket = new WebSocket(`${nextUrl()}/ws?${new URLSearchParams(cursor)}`, ['bearer', member.token])
-      .on('message', (data) => take(JSON.parse(String(data)) as Frame))
+    const unpack = createUnpacker();
+    socket = new WebSocket(`${nextUrl()}/ws?${new URLSearchParams({ ...cursor, frames: PACKED })}`, [
+      'bearer',
+      member.token,
+    ])
+      .on('message', (data) => take(unpack(data as Buffer)))
       .on('error', () => {})
       .on('close', () => {
         settled = false;
