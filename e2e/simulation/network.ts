@@ -1,9 +1,9 @@
 import {
+  createUnpacker,
   refusal,
   type Cursor,
   type Delta,
   type Dice,
-  type Frame,
   type Membership,
   type Outcome,
   type WireOp,
@@ -43,7 +43,11 @@ export function faultyTransport(world: World, member: Membership, isUp: () => bo
   function record(outcomes: Outcome[]): Outcome[] {
     for (const outcome of outcomes) {
       check('a second outcome for one op', outcome, world.outcomes.get(outcome.clientId) ?? outcome);
-      check('an op that the rules took and the database refused', outcome.code === 'not_stored', false);
+      check(
+        'an op that the rules took and the database refused',
+        !outcome.ok && outcome.code === 'not_stored',
+        false,
+      );
       world.outcomes.set(outcome.clientId, outcome);
     }
     return outcomes;
@@ -97,15 +101,17 @@ export function faultyTransport(world: World, member: Membership, isUp: () => bo
         if (code) carry(() => listener.onClose(code));
       }
       const cut = (): void => close(CUT);
-      function send(text: string): void {
-        const frame = JSON.parse(text) as Frame;
+      // A socket unpacks its frames in order. The faults come after that.
+      const unpack = createUnpacker();
+      function send(bytes: Uint8Array): void {
+        const frame = unpack(bytes);
         if (frame.type === 'delta') venue.sent.push({ member, delta: frame });
-        carry(() => closed || listener.onFrame(JSON.parse(text) as Frame));
+        carry(() => closed || listener.onFrame(frame));
       }
       carry(async () => {
         if (closed || venue.sockets.has(cut)) return;
         venue.sockets.add(cut);
-        unsubscribe = venue.stores.subscribe(member, cursor, { send, close });
+        unsubscribe = venue.stores.subscribe(member, cursor, { packed: true, send, close });
         await venue.settle();
       });
       return () => close();
