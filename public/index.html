@@ -27,6 +27,15 @@
         display: flex;
         flex: 1;
       }
+      /* With an animation ahead of it, Chromium moves a layer without sorting the page into layers again. */
+      [data-own-layer] {
+        animation: never-due 1s 1000000s;
+      }
+      @keyframes never-due {
+        to {
+          transform: none;
+        }
+      }
     </style>
   </head>
   <body>

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui';
 import { useDesk } from '@/lib/board/desk';
 import { boxAt, createDragging, type Dragging, type Layout, type Point } from '@/lib/board/dragging';
 import { namesOf } from '@/lib/board/people';
+import { ownLayer } from '@/lib/platform/desktop';
 import { useRows } from '@/lib/store';
 import { colors, radius, shadows, sizes, space } from '@/lib/theme';
 import { useObservable } from '@/lib/use-observable';
@@ -61,8 +62,8 @@ function Carried({ pointer, layout }: Drag) {
 
   return (
     <View style={styles.above}>
-      <Animated.View style={[styles.light, light]} />
-      <Animated.View testID="carried" style={[styles.ghost, follow]}>
+      <Animated.View {...ownLayer} style={[styles.light, light]} />
+      <Animated.View testID="carried" {...ownLayer} style={[styles.ghost, follow]}>
         <Text variant="strong" color="white" numberOfLines={1}>
           {names}
         </Text>

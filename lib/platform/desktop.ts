@@ -21,3 +21,6 @@ export function useTypingFocus(_field: RefObject<TextInput | null>, _enabled: bo
 export function navigationKeys(_onKey: (key: string) => void): ViewProps {
   return {};
 }
+
+/** Props for a view that moves on every frame, so that a browser moves it without painting the page again. */
+export const ownLayer: ViewProps = {};

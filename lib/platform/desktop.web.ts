@@ -15,6 +15,9 @@ export function scrollAxis(axis: 'x' | 'y'): ViewStyle {
   return { touchAction: `pan-${axis}` } as ViewStyle;
 }
 
+/** The rule for this is in public/index.html. */
+export const ownLayer = { dataSet: { ownLayer: '' } } as ViewProps;
+
 const inField = ({ target }: Event): boolean =>
   target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
 

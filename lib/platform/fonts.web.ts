@@ -19,5 +19,7 @@ export async function loadFonts(): Promise<void> {
   const sheet = document.createElement('style');
   sheet.textContent = [...faces, page].join('\n');
   document.head.append(sheet);
+  // Asked for now, so that the first screen is laid out once and not again in the right font.
+  for (const family of Object.keys(fontFiles)) document.fonts.load(`1em ${family}`).catch(console.warn);
   Feather.loadFont().catch(console.warn);
 }
