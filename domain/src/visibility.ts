@@ -25,10 +25,10 @@ const EVERYONE = 'all';
 const MANAGER = 'manager';
 const SALES = 'sales';
 
-function tag(
-  kind: 'member' | 'person' | 'lead' | 'handler' | 'chat',
-  id: string | null | undefined,
-): string[] {
+type Kind = 'member' | 'person' | 'lead' | 'handler' | 'chat';
+type Id = string | null | undefined;
+
+function tag(kind: Kind, id: Id): string[] {
   return id ? [`${kind}:${id}`] : [];
 }
 
@@ -61,12 +61,18 @@ interface Readers<T extends TableName> {
   affects?(row: Row<T>, rows: Rows): RowRef[];
 }
 
-function tagsOf<R>(rows: R[], tags: (row: R) => string[]): string[] {
-  return [...new Set(rows.flatMap(tags))].sort();
+/** In order and each once, so that equal audiences are equal lists. */
+function tagsOf<R>(kind: Kind, rows: R[], idOf: (row: R) => Id): string[] {
+  const ids = new Set<string>();
+  for (const row of rows) {
+    const id = idOf(row);
+    if (id) ids.add(id);
+  }
+  return [...ids].sort().map((id) => `${kind}:${id}`);
 }
 
-function handlerOf(stay: Assignment, rows: Rows): string[] {
-  return tag('handler', rows.get('room_sessions', stay.sessionId)?.handlerMembershipId);
+function handlerOf(stay: Assignment, rows: Rows): Id {
+  return rows.get('room_sessions', stay.sessionId)?.handlerMembershipId;
 }
 
 const everyone = { audience: (): Audience => ({ full: [EVERYONE] }) };
@@ -94,9 +100,9 @@ const READERS: { [T in TableName]: Readers<T> } = {
       return {
         full: [MANAGER, ...tag('person', person.id), ...tag('lead', person.teamId)],
         brief: [
-          ...tagsOf(stays, (stay) => handlerOf(stay, rows)),
-          ...tagsOf([...stays, ...current('shifts')], (row) =>
-            row.teamId === person.teamId ? [] : tag('lead', row.teamId),
+          ...tagsOf('handler', stays, (stay) => handlerOf(stay, rows)),
+          ...tagsOf('lead', [...stays, ...current('shifts')], (row) =>
+            row.teamId === person.teamId ? null : row.teamId,
           ),
         ],
       };
@@ -116,9 +122,9 @@ const READERS: { [T in TableName]: Readers<T> } = {
         full: [
           MANAGER,
           ...tag('handler', session.handlerMembershipId),
-          ...tagsOf(stays, (stay) => tag('lead', stay.teamId)),
+          ...tagsOf('lead', stays, (stay) => stay.teamId),
         ],
-        brief: tagsOf(stays, (stay) => tag('person', stay.staffProfileId)),
+        brief: tagsOf('person', stays, (stay) => stay.staffProfileId),
       };
     },
     brief: ['roomId', 'businessDate'],
@@ -131,7 +137,7 @@ const READERS: { [T in TableName]: Readers<T> } = {
         MANAGER,
         ...tag('person', stay.staffProfileId),
         ...tag('lead', stay.teamId),
-        ...handlerOf(stay, rows),
+        ...tag('handler', handlerOf(stay, rows)),
       ],
     }),
     affects: (stay) => [

@@ -18,16 +18,11 @@ import { outcomeOf, outcomesSince } from './receipts';
 import type { Connection } from './row-sql';
 import type { Reader, Snapshot } from './snapshot';
 
-/** The members of a delta that hold lists, as JSON. */
-export type Lists = string;
+/** The members of a delta that hold lists, as JSON: the rows, which viewers share, and the viewer's own outcomes. */
+export type Lists = [rows: string, outcomes: string];
 
-interface Share {
-  rows: string;
-  /** The lists of a viewer who has no outcome in the commit, if they hold anything. */
-  alone: Lists | undefined;
-}
-
-const NOTHING: Lists = '"changes":[],"outcomes":[]';
+const NO_ROWS = '"changes":[],';
+export const NO_OUTCOMES = '"outcomes":[]';
 
 /** Cuts viewers' shares from a commit. Each row and each share is written as JSON once, however many get it. */
 export function createCutter(
@@ -37,7 +32,7 @@ export function createCutter(
   const rows = foldJournal(entries).map((entry) => ({ entry, json: {} as Partial<Record<Access, string>> }));
   const named = tagsOf({ entries, receipts: [] });
   const authors = [...new Set(entries.flatMap(({ was, audience }) => [was?.author ?? '', audience.author ?? '']))];
-  const shares = new Map<string, Share>();
+  const shares = new Map<string, string>();
   const outcomes = new Map<string, Outcome[]>();
   for (const receipt of receipts) {
     const outcome = outcomeOf(receipt);
@@ -53,10 +48,9 @@ export function createCutter(
     return text;
   }
 
-  function cut(viewer: Viewer): Share {
-    const [changes, history] = [list(viewer, stateAccess), list(viewer, historyAccess)];
-    const rows = `"changes":[${changes}],${history && `"history":[${history}],`}`;
-    return { rows, alone: changes || history ? `${rows}"outcomes":[]` : undefined };
+  function cut(viewer: Viewer): string {
+    const history = list(viewer, historyAccess);
+    return `"changes":[${list(viewer, stateAccess)}],${history && `"history":[${history}],`}`;
   }
 
   return (viewer) => {
@@ -68,7 +62,8 @@ export function createCutter(
     const share = shares.get(kind) ?? cut(viewer);
     shares.set(kind, share);
     const own = outcomes.get(viewer.member.id);
-    return own ? `${share.rows}"outcomes":${JSON.stringify(own)}` : share.alone;
+    if (own) return [share, `"outcomes":${JSON.stringify(own)}`];
+    return share === NO_ROWS ? undefined : [share, NO_OUTCOMES];
   };
 }
 
@@ -78,9 +73,9 @@ export function deltaMembers(
   cursor: Instant,
   scope: string,
   now: Instant,
-  lists: Lists,
+  [rows, outcomes]: Lists,
 ): string {
-  return `"from":${from && `"${from}"`},"updatedAt":"${cursor}","scope":"${scope}","serverTime":"${now}",${lists}`;
+  return `"from":${from && `"${from}"`},"updatedAt":"${cursor}","scope":"${scope}","serverTime":"${now}",${rows}${outcomes}`;
 }
 
 export interface DeltaSource {
@@ -118,9 +113,9 @@ export async function deltaSince(
 
   if (since && (await canContinue(source, reader, since, scope))) {
     const missed = since < head.clock && (await readJournal(connection, storeId, since, viewer));
-    return members(since, (missed && createCutter(missed, head.clock)(viewer)) || NOTHING);
+    return members(since, (missed && createCutter(missed, head.clock)(viewer)) || [NO_ROWS, NO_OUTCOMES]);
   }
   const changes = await rows.resolve(connection, () => stateOf(rows, head, viewer));
   const outcomes = await outcomesSince(connection, storeId, viewer.member.id, toInstant(now() - OUTCOME_MS));
-  return members(null, JSON.stringify({ changes, outcomes }).slice(1, -1));
+  return members(null, [`"changes":${JSON.stringify(changes)},`, `"outcomes":${JSON.stringify(outcomes)}`]);
 }

@@ -1,7 +1,7 @@
-import { FRAME_DICTIONARY, SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
-import { deflateRawSync } from 'node:zlib';
-import { createCutter, deltaMembers, deltaSince, type Lists } from './deltas';
+import { SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
+import { createCutter, deltaMembers, deltaSince } from './deltas';
 import type { Commit } from './journal';
+import { createDeltaPacker, pack } from './packing';
 import type { Snapshot } from './snapshot';
 import type { Turns } from './turns';
 
@@ -13,10 +13,6 @@ export interface Outlet {
   packed?: boolean;
   send(frame: string | Uint8Array): void;
   close(code: number): void;
-}
-
-function pack(frame: string): Uint8Array {
-  return deflateRawSync(frame, { dictionary: FRAME_DICTIONARY, level: 4, memLevel: 5 });
 }
 
 function send(outlet: Outlet, frame: string): void {
@@ -58,15 +54,7 @@ export class Feed {
     const { clock } = snapshot.head;
     const cut = createCutter(commit, clock);
     const now = toInstant(this.now());
-    // Packed deltas leave out the socket's own cursor, so sockets with the same share get the same bytes.
-    const packed = new Map<Lists, Uint8Array>();
-    function packedDelta(lists: Lists): Uint8Array {
-      const frame =
-        packed.get(lists) ?? pack(`{"type":"delta","updatedAt":"${clock}","serverTime":"${now}",${lists}}`);
-      packed.set(lists, frame);
-      return frame;
-    }
-
+    const packDelta = createDeltaPacker(clock, now);
     for (const subscriber of this.subscribers) {
       if (subscriber.behind) continue;
       const reader = snapshot.reader(subscriber.membershipId);
@@ -78,7 +66,7 @@ export class Feed {
       if (!lists) continue;
       const { outlet, since = null } = subscriber;
       subscriber.since = clock;
-      if (outlet.packed) outlet.send(packedDelta(lists));
+      if (outlet.packed) outlet.send(packDelta(lists));
       else outlet.send(`{"type":"delta",${deltaMembers(since, clock, reader.scope, now, lists)}}`);
     }
   }

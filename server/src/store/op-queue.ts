@@ -77,9 +77,10 @@ export type Submit = (membershipId: string, jobs: Job[]) => Promise<Outcome[]>;
 export function createOpQueue(turns: Turns, report: (error: unknown) => void): Submit {
   let next: { waiting: Waiting[]; size: number } | undefined;
 
-  function commit(submissions: Submission[]): Promise<(Outcome[] | null)[]> {
+  async function commit(submissions: Submission[]): Promise<(Outcome[] | null)[]> {
     const clientIds = submissions.flatMap(({ jobs }) => jobs.map((job) => job.clientId));
-    return turns.write((writing) => runSubmissions(writing, submissions), { clientIds });
+    const run = (writing: Writing): Promise<(Outcome[] | null)[]> => runSubmissions(writing, submissions);
+    return (await turns.writeFromMemory(run)) ?? turns.write(run, { clientIds });
   }
 
   /** An op that cannot be stored even alone is refused, so that it holds up neither its neighbours nor its device. */

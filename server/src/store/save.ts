@@ -40,6 +40,8 @@ const RECEIPT_FIELDS: (keyof ReceiptRow)[] = ['membershipId', 'clientId', 'updat
 
 export interface Saved {
   storeId: string;
+  /** The head that the commit follows. */
+  base: Head;
   head: Head;
   commit: Commit;
   changes: RowChange[];
@@ -51,11 +53,12 @@ type Part = `${'insert' | 'update' | 'delete'} ${Target}`;
 
 const FIXED = `
   with head as (
-    update store_clocks set clock = $2, epoch = $3, today = $4, first_day = $5 where store_id = $1::uuid
+    update store_clocks set clock = $2, epoch = $3, today = $4, first_day = $5
+    where store_id = $1::uuid and clock = $9 and epoch = $10 returning store_id
   ), journal as (
-    insert into store_journal values ($1, $2, $6, $7)
+    insert into store_journal select store_id, $2, $6, $7 from head
   )`;
-const FIRST_PART = 9;
+const FIRST_PART = 11;
 /** Each prepared statement takes memory in every connection. The common shapes come first. */
 const PREPARED_SHAPES = 200;
 
@@ -63,7 +66,7 @@ function partSql(part: Part, parameter: string, types: ColumnTypes): string {
   const [verb, table] = part.split(' ') as [string, Target];
   if (verb === 'delete') {
     const ids = `array(select json_array_elements_text(${parameter})::uuid)`;
-    return `delete from ${table} where store_id = $1 and id = any(${ids})`;
+    return `delete from ${table} where store_id = (select store_id from head) and id = any(${ids})`;
   }
   const all =
     table === 'audit_entries' ? AUDIT_FIELDS : table === 'op_receipts' ? RECEIPT_FIELDS : fieldsOf(table);
@@ -71,7 +74,7 @@ function partSql(part: Part, parameter: string, types: ColumnTypes): string {
   const columns = fields.map((field) => `"${columnOf(field)}"`);
   const record = fields.map((field) => `"${field}" ${types.get(`${table}.${columnOf(field)}`)}`);
   const insert = `insert into ${table} (store_id, ${columns.join()})
-    select $1, * from json_to_recordset(${parameter}) as rows(${record.join()})`;
+    select * from head, json_to_recordset(${parameter}) as rows(${record.join()})`;
   // A new row is a plain insert, so that an id which history already holds is rejected.
   if (verb === 'insert') return insert;
   const assigned = columns
@@ -80,7 +83,8 @@ function partSql(part: Part, parameter: string, types: ColumnTypes): string {
   return `${insert} on conflict (store_id, id) do update set ${assigned.join()}`;
 }
 
-export type Save = (connection: Connection, saved: Saved) => Promise<unknown>;
+/** False, with nothing written, if the store has moved on from `base`. */
+export type Save = (connection: Connection, saved: Saved) => Promise<boolean>;
 
 /** Writes a whole commit with one statement, prepared once for each set of tables that it touches. */
 export function createSave(types: ColumnTypes): Save {
@@ -93,14 +97,14 @@ export function createSave(types: ColumnTypes): Save {
       const steps = parts.map(
         (part, index) => `, part${index} as (${partSql(part, `$${FIRST_PART + index}`, types)})`,
       );
-      const text = `${FIXED}${steps.join('')} select pg_notify('${COMMIT_CHANNEL}', $8)`;
+      const text = `${FIXED}${steps.join('')} select pg_notify('${COMMIT_CHANNEL}', $8) from head`;
       if (statements.size >= PREPARED_SHAPES) return { text };
       statements.set(key, (statement = { name: createHash('sha1').update(text).digest('hex'), text }));
     }
     return statement;
   }
 
-  return (connection, { storeId, head, commit, changes, audit }) => {
+  return async (connection, { storeId, base, head, commit, changes, audit }) => {
     const data = new Map<Part, unknown[]>();
     for (const { table, id, before, after } of changes) {
       const part: Part = `${!after ? 'delete' : before ? 'update' : 'insert'} ${table}`;
@@ -121,8 +125,10 @@ export function createSave(types: ColumnTypes): Save {
     const values = [
       ...fixed,
       `${storeId} ${head.clock}`,
+      base.clock,
+      base.epoch,
       ...parts.map((part) => JSON.stringify(data.get(part))),
     ];
-    return connection.query({ ...statementFor(parts), values });
+    return (await connection.query({ ...statementFor(parts), values })).rowCount === 1;
   };
 }

@@ -1,4 +1,5 @@
 import { cursorSchema, idField, PACKED, PING_MS, SOCKET_SIGNED_OUT } from '@sro/domain';
+import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { identify } from '../http/access';
@@ -8,13 +9,30 @@ import type { Outlet } from './feed';
 /** How far a socket may fall behind, beyond its largest frame, before it is dropped. It catches up on return. */
 const BACKLOG_BYTES = 512 * 1024;
 
-function outletOf(socket: WebSocket, packed: boolean): Outlet {
+/** A frame that follows another this closely waits as long for company, so that a burst takes few packets. */
+const BURST_MS = 5;
+
+function outletOf(socket: WebSocket, connection: Socket, packed: boolean): Outlet {
+  let sentAt = -Infinity;
+  function release(): void {
+    sentAt = performance.now();
+    connection.uncork();
+  }
+
   let largest = 0;
   return {
     packed,
     send(frame) {
       if (socket.bufferedAmount > BACKLOG_BYTES + largest) return socket.terminate();
       largest = Math.max(largest, frame.length);
+      if (!connection.writableCorked) {
+        const now = performance.now();
+        if (now - sentAt < BURST_MS) {
+          connection.cork();
+          setTimeout(release, BURST_MS);
+        }
+        sentAt = now;
+      }
       socket.send(frame);
     },
     close: (code) => socket.close(code),
@@ -46,7 +64,7 @@ export const socketRoute: Route = (app, services) => {
     schema: { query: cursorSchema.extend({ storeId: idField.optional(), frames: z.literal(PACKED).optional() }) },
     async handler({ socket, user, member, query, request }) {
       tokens.set(socket, user.tokenId);
-      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket, query.frames === PACKED));
+      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket, request.socket, query.frames === PACKED));
       socket.on('close', () => {
         tokens.delete(socket);
         unsubscribe();

@@ -1,6 +1,7 @@
 import { journalOf, windowAt, type Instant, type Window } from '@sro/domain';
 import { randomUUID } from 'node:crypto';
 import type pg from 'pg';
+import { isOutage } from '../database/outage';
 import { notAMember } from './errors';
 import { beginNewStore, beginRead, beginWrite, type Head, type Opening } from './head';
 import { commitAt, readJournal, type Commit } from './journal';
@@ -19,6 +20,9 @@ export interface TurnServices {
 /** Hears of every commit, this process's or another's, once it is durable and in the snapshot. */
 export type Announce = (snapshot: Snapshot, commit: Commit) => void;
 
+/** Only a transaction that holds the store's lock sees the database as memory has it. */
+const UNLOCKED: Connection = { query: () => Promise.reject(new Error("This needs the store's lock.")) };
+
 function sameWindow(a: Window, b: Window): boolean {
   return a.today === b.today && a.firstDay === b.firstDay;
 }
@@ -35,7 +39,7 @@ export class Turns {
     private readonly announce: Announce,
   ) {}
 
-  /** Runs the task after those before it. `read` and `write` may be called only from inside a task. */
+  /** Runs the task after those before it. The reads and writes below may be called only from inside a task. */
   enqueue<T>(task: () => Promise<T>): Promise<T> {
     const result = this.tail.then(task);
     this.tail = result.catch(() => {});
@@ -69,7 +73,7 @@ export class Turns {
       const opening = await (isNew ? beginNewStore : beginWrite)(connection, this.storeId, clientIds);
       const snapshot = await this.catchUp(connection, opening);
       const writing = (started = new Writing(connection, snapshot, opening.receipts, this.services.now()));
-      return { snapshot, value: await work(writing), saved: await this.save(writing) };
+      return { snapshot, value: await work(writing), saved: await this.save(writing, connection) };
     }).catch((error: unknown) => {
       started?.abandon();
       throw error;
@@ -78,19 +82,40 @@ export class Turns {
     return value;
   }
 
-  private async save(writing: Writing): Promise<{ head: Head; commit: Commit } | undefined> {
+  /**
+   * A write in one round trip: `work` runs on memory, and its statement takes effect only if the store is still
+   * at memory's clock and none of its receipts exists. Gives undefined where that settles nothing: use `write`.
+   */
+  async writeFromMemory<T>(work: (writing: Writing) => Promise<T>): Promise<T | undefined> {
+    const { snapshot } = this;
+    if (!snapshot || snapshot.rows.overgrown) return undefined;
+    const writing = new Writing(UNLOCKED, snapshot, [], this.services.now());
+    const done = await work(writing)
+      .then(async (value) => ({ value, saved: await this.save(writing, this.services.pool) }))
+      .catch((error: unknown) => {
+        writing.abandon();
+        if (isOutage(error)) throw error;
+      });
+    if (!done?.saved) return undefined;
+    this.advance(snapshot, done.saved.head, done.saved.commit);
+    return done.value;
+  }
+
+  private async save(writing: Writing, to: Connection): Promise<{ head: Head; commit: Commit } | undefined> {
     const { connection, snapshot, draft, audit, receipts, stamp } = writing;
+    const { storeId } = this;
+    const base = snapshot.head;
     const window = await writing.resolve(() => windowAt(draft, Date.parse(writing.now)));
-    const moved = !sameWindow(window, snapshot.head);
+    const moved = !sameWindow(window, base);
     const changes = draft.changes();
     if (!moved && changes.length + audit.length + receipts.length === 0) return undefined;
 
-    const head: Head = { ...window, clock: stamp, epoch: moved ? randomUUID() : snapshot.head.epoch };
-    const entries = await writing.resolve(() => journalOf(snapshot.rows, draft, snapshot.head));
+    const head: Head = { ...window, clock: stamp, epoch: moved ? randomUUID() : base.epoch };
+    const entries = await writing.resolve(() => journalOf(snapshot.rows, draft, base));
     const commit = { entries, receipts };
-    if (moved) await connection.query('delete from store_journal where store_id = $1', [this.storeId]);
-    await this.services.save(connection, { storeId: this.storeId, head, commit, changes, audit });
-    return { head, commit };
+    if (moved) await connection.query('delete from store_journal where store_id = $1', [storeId]);
+    if (await this.services.save(to, { storeId, base, head, commit, changes, audit })) return { head, commit };
+    throw new Error('The store has changed since it was read.');
   }
 
   private windowOf(connection: Connection, { rows }: Snapshot): Promise<Window> {

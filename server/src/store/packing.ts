@@ -1,0 +1,26 @@
+import { FRAME_DICTIONARY, type Instant } from '@sro/domain';
+import { constants, deflateRawSync } from 'node:zlib';
+import { NO_OUTCOMES, type Lists } from './deltas';
+
+const FAST = { level: 3, memLevel: 5, chunkSize: 2048 };
+const WHOLE = { ...FAST, dictionary: FRAME_DICTIONARY };
+const BEGINNING = { ...WHOLE, finishFlush: constants.Z_SYNC_FLUSH };
+
+export function pack(frame: string): Uint8Array {
+  return deflateRawSync(frame, WHOLE);
+}
+
+/** Deflate blocks that refer to nothing before them can follow any beginning. */
+const packEnding = (outcomes: string): Uint8Array => deflateRawSync(`${outcomes}}`, { ...FAST, windowBits: 9 });
+const PLAIN_ENDING = packEnding(NO_OUTCOMES);
+
+/** Packs one commit's deltas. They leave out the socket's own cursor, so each share of rows is compressed once. */
+export function createDeltaPacker(cursor: Instant, now: Instant): (lists: Lists) => Uint8Array {
+  const opening = `{"type":"delta","updatedAt":"${cursor}","serverTime":"${now}",`;
+  const beginnings = new Map<string, Uint8Array>();
+  return ([rows, outcomes]) => {
+    const beginning = beginnings.get(rows) ?? deflateRawSync(opening + rows, BEGINNING);
+    beginnings.set(rows, beginning);
+    return Buffer.concat([beginning, outcomes === NO_OUTCOMES ? PLAIN_ENDING : packEnding(outcomes)]);
+  };
+}
