@@ -27,8 +27,13 @@ export interface JournalEntry extends RowRef {
   current: boolean;
 }
 
+function sameTags(a: string[] = [], b: string[] = []): boolean {
+  return a.length === b.length && a.every((tag, index) => tag === b[index]);
+}
+
 function sameAudience(a: Audience | null, b: Audience | null): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+  if (!a || !b) return a === b;
+  return a.author === b.author && sameTags(a.full, b.full) && sameTags(a.brief, b.brief);
 }
 
 /** The entries for a draft laid over `before`: its own rows, and those that entered or left someone's view. */
@@ -47,8 +52,8 @@ export function journalOf(before: Rows, after: Draft, window: Window): JournalEn
     if (old === row && sameAudience(was, current ? audience : null)) return;
     const kind = old === row ? 'readers' : old ? 'changed' : 'created';
     entries.push({ table, id, row, kind, was, audience, current });
-    if (old && old !== row) waiting.push(...affectedBy(before, table, old));
-    if (row) waiting.push(...affectedBy(after, table, row));
+    if (old && old !== row) waiting.push(...affectedBy(before, table, old, true));
+    if (row) waiting.push(...affectedBy(after, table, row, old !== row));
   }
 
   for (const change of changes) consider(change.table, change.id, change.before, change.after);

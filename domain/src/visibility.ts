@@ -59,6 +59,8 @@ interface Readers<T extends TableName> {
   brief?: Field<T>[];
   /** The rows whose audience, or place in the window, can depend on this one. */
   affects?(row: Row<T>, rows: Rows): RowRef[];
+  /** Those rows depend on this one's fields alone, so new readers of it leave them as they are. */
+  onlyByFields?: true;
 }
 
 /** In order and each once, so that equal audiences are equal lists. */
@@ -130,6 +132,7 @@ const READERS: { [T in TableName]: Readers<T> } = {
     brief: ['roomId', 'businessDate'],
     affects: (session, rows) =>
       rows.by('assignments', 'sessionId', session.id).map(({ id }) => ({ table: 'assignments', id })),
+    onlyByFields: true,
   },
   assignments: {
     audience: (stay, rows) => ({
@@ -198,8 +201,14 @@ export function audienceOf<T extends TableName>(rows: Rows, window: Window, tabl
   return READERS[table].audience(row, rows, window);
 }
 
-export function affectedBy<T extends TableName>(rows: Rows, table: T, row: Row<T>): RowRef[] {
-  return READERS[table].affects?.(row, rows) ?? [];
+export function affectedBy<T extends TableName>(
+  rows: Rows,
+  table: T,
+  row: Row<T>,
+  changed: boolean,
+): RowRef[] {
+  const { affects, onlyByFields } = READERS[table];
+  return affects && (changed || !onlyByFields) ? affects(row, rows) : [];
 }
 
 export function accessOf(viewer: Viewer, audience: Audience | null): Access {

@@ -53,6 +53,8 @@ export class Venue {
   async settle(): Promise<void> {
     const { pool } = this.database;
     for (;;) {
+      // An op is answered one turn of the event loop after its commit.
+      await new Promise(setImmediate);
       await new Promise(setImmediate);
       if (pool.waitingCount === 0 && pool.idleCount === pool.totalCount) break;
       await once(pool, 'release');

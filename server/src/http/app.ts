@@ -1,10 +1,10 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Services } from '../services';
 import { refuseUnreadable, refuseUnroutable, wordEarlyRefusals } from './early-refusals';
 import { sendError, tooManyRequests } from './errors';
@@ -51,7 +51,9 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   app.setErrorHandler(sendError);
   parseJsonBodies(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  // Fastify's helmet plugin builds this again for every request.
+  const secure = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

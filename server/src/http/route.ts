@@ -68,7 +68,7 @@ function optionsOf(
 
 function contextOf<Whole>(request: FastifyRequest, services: Services, more: object): Whole {
   const { caller, body, query, params } = request;
-  return { ...caller, body, query, params, services, request, ...more } as Whole;
+  return Object.assign({ body, query, params, services, request }, caller, more) as Whole;
 }
 
 /** Declares a route. Its handler returns the answer, or throws an `HttpError`. */

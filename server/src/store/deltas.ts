@@ -31,7 +31,9 @@ export function createCutter(
 ): (viewer: Viewer) => Lists | undefined {
   const rows = foldJournal(entries).map((entry) => ({ entry, json: {} as Partial<Record<Access, string>> }));
   const named = tagsOf({ entries, receipts: [] });
-  const authors = [...new Set(entries.flatMap(({ was, audience }) => [was?.author ?? '', audience.author ?? '']))];
+  const authors = [
+    ...new Set(entries.flatMap(({ was, audience }) => [was?.author ?? '', audience.author ?? ''])),
+  ];
   const shares = new Map<string, string>();
   const outcomes = new Map<string, Outcome[]>();
   for (const receipt of receipts) {

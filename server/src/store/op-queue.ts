@@ -106,11 +106,14 @@ export function createOpQueue(turns: Turns, report: (error: unknown) => void): S
     if (next?.waiting === waiting) next = undefined;
     try {
       const answers = await commit(waiting);
-      waiting.forEach(({ resolve, reject }, index) => {
-        const outcomes = answers[index];
-        if (outcomes) resolve(outcomes);
-        else reject(notAMember());
-      });
+      // Answering a moment later lets the database start on the next commit meanwhile.
+      setImmediate(() =>
+        waiting.forEach(({ resolve, reject }, index) => {
+          const outcomes = answers[index];
+          if (outcomes) resolve(outcomes);
+          else reject(notAMember());
+        }),
+      );
     } catch (error) {
       for (const each of waiting) {
         if (isOutage(error)) each.reject(error);

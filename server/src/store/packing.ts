@@ -10,8 +10,16 @@ export function pack(frame: string): Uint8Array {
   return deflateRawSync(frame, WHOLE);
 }
 
-/** Deflate blocks that refer to nothing before them can follow any beginning. */
-const packEnding = (outcomes: string): Uint8Array => deflateRawSync(`${outcomes}}`, { ...FAST, windowBits: 9 });
+/**
+ * Deflate blocks that refer to nothing before them can follow any beginning. A short ending would not shrink,
+ * so it goes as a final stored block: a 1, its length and that length inverted in two bytes each, and the text.
+ */
+function packEnding(outcomes: string): Uint8Array {
+  const text = Buffer.from(`${outcomes}}`);
+  if (text.length > 255) return deflateRawSync(text, FAST);
+  return Buffer.concat([Uint8Array.of(1, text.length, 0, ~text.length, 255), text]);
+}
+
 const PLAIN_ENDING = packEnding(NO_OUTCOMES);
 
 /** Packs one commit's deltas. They leave out the socket's own cursor, so each share of rows is compressed once. */

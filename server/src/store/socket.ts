@@ -10,7 +10,7 @@ import type { Outlet } from './feed';
 const BACKLOG_BYTES = 512 * 1024;
 
 /** A frame that follows another this closely waits as long for company, so that a burst takes few packets. */
-const BURST_MS = 5;
+const BURST_MS = 10;
 
 function outletOf(socket: WebSocket, connection: Socket, packed: boolean): Outlet {
   let sentAt = -Infinity;
@@ -61,10 +61,16 @@ export const socketRoute: Route = (app, services) => {
     path: '/ws',
     access: 'member',
     summary: 'A WebSocket of delta, notify and ping frames',
-    schema: { query: cursorSchema.extend({ storeId: idField.optional(), frames: z.literal(PACKED).optional() }) },
+    schema: {
+      query: cursorSchema.extend({ storeId: idField.optional(), frames: z.literal(PACKED).optional() }),
+    },
     async handler({ socket, user, member, query, request }) {
       tokens.set(socket, user.tokenId);
-      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket, request.socket, query.frames === PACKED));
+      const unsubscribe = services.stores.subscribe(
+        member,
+        query,
+        outletOf(socket, request.socket, query.frames === PACKED),
+      );
       socket.on('close', () => {
         tokens.delete(socket);
         unsubscribe();

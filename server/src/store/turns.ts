@@ -114,7 +114,8 @@ export class Turns {
     const entries = await writing.resolve(() => journalOf(snapshot.rows, draft, base));
     const commit = { entries, receipts };
     if (moved) await connection.query('delete from store_journal where store_id = $1', [storeId]);
-    if (await this.services.save(to, { storeId, base, head, commit, changes, audit })) return { head, commit };
+    if (await this.services.save(to, { storeId, base, head, commit, changes, audit }))
+      return { head, commit };
     throw new Error('The store has changed since it was read.');
   }
 
