@@ -29,6 +29,8 @@ function ToastPill({ toast: { id, text, tone = 'info', action } }: { toast: Toas
   }, [text]);
 
   const act = () => {
+    // A toast is still on screen for a moment after it has gone.
+    if (!toasts.get().some((toast) => toast.id === id)) return;
     dismissToast(id);
     action?.run();
   };

@@ -72,6 +72,18 @@ test('a toast shows once, inside the open sheet', async () => {
   expect(toasts.get()).toEqual([]);
 });
 
+test("a double tap runs a toast's action once", async () => {
+  const run = jest.fn();
+  render(<RootLayer />);
+  await act(async () => showToast({ text: 'Placed', action: { label: 'Undo', run } }));
+  const undo = screen.getByRole('button', { name: 'Undo' });
+  await act(async () => {
+    fireEvent.press(undo);
+    fireEvent.press(undo);
+  });
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
 test("the phone's pickers give wall-clock text", async () => {
   const changed = jest.fn();
   const pick = (iso) =>
