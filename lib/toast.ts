@@ -26,8 +26,13 @@ export function showToast(request: ToastRequest): void {
     (!isProblem(earlier) && !isProblem(request) && (!earlier.action || request.action !== undefined));
   const lifetime = request.action || isProblem(request) ? READ_MS : GLANCE_MS;
   const toast = { ...request, id: ++lastId };
-  setTimeout(() => dismissToast(toast.id), lifetime);
   toasts.set([...toasts.get().filter((earlier) => !replaced(earlier)), toast].slice(-MAX_SHOWN));
+  const timer = setTimeout(() => dismissToast(toast.id), lifetime);
+  const stop = toasts.subscribe(() => {
+    if (toasts.get().includes(toast)) return;
+    clearTimeout(timer);
+    stop();
+  });
 }
 
 export function dismissToast(id: number): void {

@@ -52,7 +52,7 @@ test('draws the tags, the ring and the lanes, and opens a sheet from a tag', asy
 
   fireEvent.press(screen.getByLabelText('Tonight'));
   measure('lanes');
-  expect(screen.getAllByTestId('lane')).toHaveLength(3);
+  expect(await screen.findAllByTestId('lane')).toHaveLength(3);
   expect(screen.getByLabelText('Mina, room 3, 20:58 to now')).toBeTruthy();
 });
 

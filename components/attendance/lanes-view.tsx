@@ -1,5 +1,5 @@
 import { formatClock, MINUTE } from '@sro/domain';
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useLayout } from '@/components/ui';
 import { hourMarks, xOf, type Axis } from '@/lib/attendance/lane-geometry';
@@ -11,6 +11,7 @@ import { colors, sizes, space } from '@/lib/theme';
 import { DrawnText } from './drawn-text';
 import { END_MARGIN, LaneRow, type LaneFrame } from './lane-row';
 import type { Open } from './open';
+import { useAfterwards } from './use-afterwards';
 import { useScrollWindow } from './use-scroll-window';
 
 const SCALE_HEIGHT = 26;
@@ -71,8 +72,8 @@ export function LanesView({ groups, axis, night, open }: LanesViewProps): ReactN
     const left = view.width < 400 ? 88 : 100;
     return { axis, inset: space.lg, left, width: view.width - left - END_MARGIN, height };
   }, [axis, view.width, height]);
-  // Deferred, so that the rails beside the lanes show first.
-  const isMeasured = useDeferredValue(frame.width > 0) && frame.width > 0;
+  // A frame late, so that the rails beside the lanes show first.
+  const isMeasured = useAfterwards(frame.width > 0);
 
   const drawn: ReactElement[] = [];
   let top = 0;

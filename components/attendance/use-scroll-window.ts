@@ -1,5 +1,6 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useAfterwards } from './use-afterwards';
 
 const STEP = 200;
 /** Drawn beyond each edge, so that neither a scroll nor the Tab key reaches something undrawn. */
@@ -23,7 +24,7 @@ export function useScrollWindow(): ScrollWindow {
   const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);
   // What is in view is drawn first.
-  const margin = useDeferredValue(height > 0) ? MARGIN : 0;
+  const margin = useAfterwards(height > 0) ? MARGIN : 0;
   return {
     width,
     height,
