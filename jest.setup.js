@@ -87,3 +87,6 @@ require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })
 
 // On Android the picker looks up its native dialogs as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+
+// A toast that is still up would keep its timer, and so the worker, running.
+afterAll(() => require('./lib/toast').toasts.set([]));
