@@ -3,8 +3,8 @@ import { idField, instantField, line, MANAGERS, reasonField, wonField, type Inst
 import { termsOf } from '../money';
 import { refuse } from '../refusals';
 import type { Assignment, RoomSession, StaffProfile, Terms } from '../tables';
-import { later } from '../time';
 import {
+  latestEnd,
   clockText,
   personName,
   requireOpenDay,
@@ -69,10 +69,7 @@ function addStay(
 
 /** A tap just before the person's previous end comes from two devices' clocks, and starts at that end. */
 function tappedStart(draft: Draft, staffProfileId: string, at: Instant): Instant {
-  const lastEnd = staysSince(draft, staffProfileId, at).reduce(
-    (last, stay) => later(last, stay.endAt ?? last),
-    at,
-  );
+  const lastEnd = latestEnd(staysSince(draft, staffProfileId, at), at);
   return withinSlack(at, lastEnd) ? lastEnd : at;
 }
 

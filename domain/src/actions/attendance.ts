@@ -5,8 +5,9 @@ import { isOverlong } from '../order';
 import { refuse } from '../refusals';
 import { storeOf } from '../rows';
 import type { Membership, Shift, StaffProfile } from '../tables';
-import { businessDateOf, later, toMs } from '../time';
+import { businessDateOf, toMs } from '../time';
 import {
+  latestEnd,
   needTeam,
   overlaps,
   personName,
@@ -128,10 +129,7 @@ export const staffProfiles = {
         draft.update('shifts', person.shiftId, { forgotten: true });
       }
       const id = op.shiftId ?? derivedId('shift', actor.id, clientId);
-      const lastEnd = otherShifts(draft, person.id, at, id).reduce(
-        (last, shift) => later(last, shift.endAt ?? last),
-        at,
-      );
+      const lastEnd = latestEnd(otherShifts(draft, person.id, at, id), at);
       const span = { startAt: withinSlack(at, lastEnd) ? lastEnd : at, endAt: null };
       requireNoOtherShift(draft, person.id, span, id);
       const businessDate = businessDateOf(span.startAt, storeOf(draft));

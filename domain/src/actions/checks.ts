@@ -4,7 +4,7 @@ import { sameName } from '../names';
 import { refuse } from '../refusals';
 import { storeOf, type Rows } from '../rows';
 import type { Room, Team } from '../tables';
-import { formatClock, MINUTE, toMs } from '../time';
+import { formatClock, later, MINUTE, toMs } from '../time';
 import { isDayClosed } from '../window';
 
 /** Two devices' clocks may disagree by this much without either tap being refused. */
@@ -36,6 +36,11 @@ export function typedSpan(startAt: Instant, endAt: Instant | null, now: Instant)
   const span = { startAt: pastTime(startAt, now), endAt: endAt && pastTime(endAt, now) };
   if (endAt !== null && endAt < startAt) refuse('ends_before_start');
   return span;
+}
+
+/** When the last of the spans ended, or `from` if none ended after it. */
+export function latestEnd(spans: readonly Span[], from: Instant): Instant {
+  return spans.reduce((last, { endAt }) => later(last, endAt ?? last), from);
 }
 
 export function overlaps(a: Span, b: Span): boolean {

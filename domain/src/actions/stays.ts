@@ -5,7 +5,7 @@ import { refuse } from '../refusals';
 import { storeOf, type Rows } from '../rows';
 import type { Assignment, RateTable, StaffProfile } from '../tables';
 import { later, minutesBetween } from '../time';
-import { clockText, overlaps, personName, roomLabelOf, type Span } from './checks';
+import { clockText, latestEnd, overlaps, personName, roomLabelOf, type Span } from './checks';
 
 /** A person's stays that count, and that are open or end at `from` or later. */
 export function staysSince(rows: Rows, staffProfileId: string, from: Instant): Assignment[] {
@@ -30,10 +30,7 @@ export function refreshDuty(draft: Draft, staffProfileId: string): void {
   const { clockedInAt } = draft.need('staff_profiles', staffProfileId);
   const stays = clockedInAt ? staysSince(draft, staffProfileId, clockedInAt) : [];
   const dutyState = !clockedInAt ? 'off' : stays.some((stay) => stay.endAt === null) ? 'in_room' : 'waiting';
-  const waitingSince =
-    clockedInAt && dutyState === 'waiting'
-      ? stays.reduce((last, stay) => later(last, stay.endAt ?? last), clockedInAt)
-      : null;
+  const waitingSince = clockedInAt && dutyState === 'waiting' ? latestEnd(stays, clockedInAt) : null;
   draft.update('staff_profiles', staffProfileId, { dutyState, waitingSince });
 }
 
