@@ -15,6 +15,9 @@ test.each(
     'a header': 'Name,Team\nMina,Team A\n김미나,B팀\nYuna,',
     'a Korean header under a title':
       '1월 직원 명단\n\n번호\t소속\t이름\t연락처\n1\tTeam A\tMina\t010-1\n2\tB팀\t김미나\t\n3\t\tYuna\t\n4\t\t\t\n합계\t\t3',
+    'any title above a header': 'Moonlight January\nName,Team\nMina,Team A\n김미나,B팀\nYuna,',
+    'a title above a header in other words':
+      'Moonlight January\nHostess,Team\nMina,Team A\n김미나,B팀\nYuna,',
     'a title and no header': 'Friday roster\n\nMina,Team A\n김미나,B팀\nYuna,',
     'Windows line ends and a BOM': '\ufeffName\tTeam\r\nMina\tTeam A\r\n김미나\tB팀\r\nYuna\t\r\n',
     'empty rows and stray spaces': '\n  Mina ,\u00a0Team  A \n,\n\n김미나 , "B팀"\n Yuna\u200b\n',
@@ -32,6 +35,12 @@ test('reads names alone, on one line or under their teams', () => {
   expect(read('Mina, Sora, Yuna')).toEqual(['Mina|', 'Sora|', 'Yuna|']);
   expect(read('Team A\nMina\nSora\n\nC팀\nYuna')).toEqual(['Mina|Team A', 'Sora|Team A', 'Yuna|C팀']);
   expect(read('Mina\t010-1234-5678\nSora\t010-2222-3333')).toEqual(['Mina|', 'Sora|']);
+});
+
+test('leaves out a title, but not a first person who has no team', () => {
+  expect(read('Staff\nJanuary\nName\nMina')).toEqual(['Mina|']);
+  expect(read('Moonlight January\n\nMina,Team A\nSora,B팀')).toEqual(['Mina|Team A', 'Sora|B팀']);
+  expect(read('Yuna\nMina,Team A\nSora,B팀')).toEqual(['Yuna|', 'Mina|Team A', 'Sora|B팀']);
 });
 
 test('keeps a comma or a formula in a name as text', () => {

@@ -18,8 +18,8 @@ export type RosterProblem =
 export type Roster = { rows: RosterRow[]; problem: null } | { rows: []; problem: RosterProblem };
 
 const NAME_HEADING =
-  /^((staff|full|display|nick|stage|employee|member)?names?|staff|employees?|members?|person|(직원)?(이름|성명|성함)|직원명?|닉네임|예명|활동명)$/;
-const TEAM_HEADING = /^((team|group)(name|s)?|(소속)?(팀|조)(명|이름)?|소속|그룹|부서)$/;
+  /^((staff|full|display|nick|stage|employee|member)?names?|staff|employees?|workers?|members?|person|(직원)?(이름|성명|성함)|직원명?|닉네임|예명|활동명)$/;
+const TEAM_HEADING = /^((team|group|squad)(name|s)?|(소속)?(팀|조)(명|이름)?|소속|그룹|부서)$/;
 const TITLE = /\b(roster|report|list|schedule|attendance|exported)\b|명단|명부|출근부|근무표|현황|목록/i;
 const TOTAL = /^((grand|sub)?totals?|sum|합계|총계|소계|총원|총인원)(\d+명?)?$/;
 const TEAM_WORD = /^(team|팀) |(?<=.)( team|팀)$/i;
@@ -81,16 +81,32 @@ function guessColumns(lines: Line[], isTeam: Test): Columns {
   return share(name, isTeam) > share(team, isTeam) ? { name: team, team: name } : { name, team };
 }
 
+/**
+ * With no heading for names: the lines below a heading for teams, below words such as "roster", and below
+ * a lone cell that an empty line parts from a table in which every row has a team.
+ */
+function belowTitle(lines: Line[], isTeam: Test): Line[] {
+  const heading = lines.slice(0, HEADING_ROWS).findIndex((line) => headingOf(line).team >= 0);
+  const above = lines.slice(0, Math.max(0, heading));
+  const rest = above.some(({ cells }) => cells.some(isTeam)) ? lines : lines.slice(heading + 1);
+  const table = rest.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const parted = (rest[table]?.line ?? 0) - (rest[table - 1]?.line ?? Infinity) > 1;
+  const allInTeams = rest.slice(table).every(({ cells }) => cells.some(isTeam));
+  if (parted && allInTeams && table === 1) return rest.slice(table);
+  const first = rest.findIndex(({ cells }) => !TITLE.test(cells.find(Boolean) ?? ''));
+  return first < 0 ? [] : rest.slice(first);
+}
+
 /** The lines that hold people, without the title and heading above them, and which column holds what. */
 function tableOf(lines: Line[], isTeam: Test): { body: Line[]; columns: Columns } {
-  const top = lines.slice(0, HEADING_ROWS).map((line) => ({ line: line.line, ...headingOf(line) }));
-  const heading = top.find(({ name, team }) => name >= 0 && team >= 0) ?? top.find(({ name }) => name >= 0);
+  const top = lines.slice(0, HEADING_ROWS).map((line) => ({ ...line, ...headingOf(line) }));
+  const named = top.filter(({ name }) => name >= 0);
+  // "Staff" may be a title, where "Name" is always the heading.
+  const plainly = named.find(({ cells, name }) => /name|이름|성명/.test(keyOf(cells[name] ?? '')));
+  const heading = named.find(({ team }) => team >= 0) ?? plainly ?? named[0];
   if (heading) return { body: lines.filter(({ line }) => line > heading.line), columns: heading };
 
-  const isTitle = (line: Line): boolean =>
-    headingOf(line).team >= 0 || TITLE.test(line.cells.find(Boolean) ?? '');
-  const first = lines.findIndex((line) => !isTitle(line));
-  const body = first < 0 ? [] : lines.slice(first);
+  const body = belowTitle(lines, isTeam);
   const words = body[0]?.cells.filter((cell) => !NO_LETTER.test(cell)) ?? [];
   if (body.length === 1 && words.length > 2 && !words.some(isTeam)) {
     // One line of three or more is a list of names.
