@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES, storeChatId } from '@sro/domain';
 import { pageOf } from '@sro/server/testing/chat';
+import { randomUUID } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -141,4 +142,22 @@ it('refuses a file over 50 MB on the device, and explains a refused microphone',
   await expect(page.getByTestId('upload')).toBeHidden();
   await button(page, 'Record voice').click();
   await expect(page.getByRole('dialog')).toContainText(/Microphone access is off.*voice messages.*Settings/);
+});
+
+it('uploads a file again when the server has dropped it before its message came', async () => {
+  const store = await app.createStore();
+  const hall = storeChatId(store.id);
+  const context = { serviceWorkers: 'block' };
+  const { page } = await app.open(store.owner, { size: 'phone', path: `/chat/${hall}`, context });
+  await page.route('**/media', (route) => route.fulfill({ json: { mediaKey: randomUUID() } }), { times: 1 });
+  await attach(page, 'File', { name: 'late.txt', mimeType: 'text/plain', buffer: Buffer.from('late') });
+  await page
+    .getByRole('button', { name: /review/i })
+    .first()
+    .click();
+  await button(page, 'Retry').click();
+  await eventually(async () => (await pageOf(store.owner, hall)).rows[0]?.file).toMatchObject({
+    name: 'late.txt',
+    size: 4,
+  });
 });

@@ -125,9 +125,11 @@ export function createCommands({ transport, timers, newId }: EngineDeps, host: C
   }
 
   /** The server repeats a refusal for the same `clientId`. Every tab derives the same new one. */
-  function again({ refusal: _, updatedAt: __, ...record }: OpRecord, seq: number): OpRecord {
+  function again({ refusal: why, updatedAt: _, ...record }: OpRecord, seq: number): OpRecord {
     const clientId = record.state === 'refused' ? derivedId('retry', record.clientId) : record.clientId;
-    return advance(record, { clientId, seq, state: 'pending', attempts: 0 });
+    // The server deletes an upload that has waited too long for its message.
+    const uploaded = why?.code === 'no_media' ? undefined : record.uploaded;
+    return advance(record, { clientId, seq, state: 'pending', attempts: 0, uploaded });
   }
 
   return {

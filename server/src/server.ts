@@ -4,6 +4,7 @@ import { scheduleDailyBackups } from './backup/daily';
 import type { Config } from './config';
 import { openDatabase } from './database';
 import { createApp } from './http/app';
+import { scheduleSweeps } from './media/sweep';
 import { OperatorError } from './operator-error';
 import { createServices, type Services } from './services';
 
@@ -31,6 +32,7 @@ export async function startServer({
 
   database.lock?.onVisitor((socket) => serveCommands(services, socket));
   const stopBackups = scheduleDailyBackups(services);
+  const stopSweeps = scheduleSweeps(services);
 
   async function close(): Promise<void> {
     const cutOff = setTimeout(() => {
@@ -39,6 +41,7 @@ export async function startServer({
     }, GRACE_MS);
     await app.close();
     clearTimeout(cutOff);
+    await stopSweeps();
     await services.presence.close();
     await services.stores.close();
     await stopBackups();

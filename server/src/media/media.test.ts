@@ -1,12 +1,13 @@
-import { MAX_FILE_BYTES } from '@sro/domain';
+import { DAY, MAX_FILE_BYTES } from '@sro/domain';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { ok, startTestServer } from '../testing';
 import { block, pageOf, say, setUpChatStore, text, tryOp } from '../testing/chat';
 import { wavOf, webmOf } from '../testing/sounds';
+import { sweepUploads } from './sweep';
 
 let server, store;
 beforeAll(async () => {
@@ -136,4 +137,24 @@ it('refuses a body that holds no file', async () => {
     await post('multipart/form-data; boundary=x', cutShort),
   ];
   expect(answers.map(({ status }) => status)).toEqual([400, 400, 400, 400]);
+});
+
+it('deletes an upload that no message has used for 30 days, and keeps the rest', async () => {
+  const { mina, chatA } = store;
+  const { services, config } = server;
+  const sweepAfter = (days) => sweepUploads({ ...services, now: () => services.now() + days * DAY });
+  const [used, unused] = [await keyOf(mina, 'used'), await keyOf(mina, 'unused')];
+  await say(mina, chatA, '', { kind: 'file', mediaKey: used });
+  await writeFile(join(config.dataDir, 'incoming', 'cut-short'), 'half');
+  const statuses = () => Promise.all([used, unused].map(async (key) => (await get(mina, key)).status));
+
+  await sweepAfter(29);
+  expect(await statuses()).toEqual([200, 200]);
+
+  await sweepAfter(31);
+  expect(await statuses()).toEqual([200, 404]);
+  expect(await readdir(join(config.dataDir, 'media'))).not.toContain(unused);
+  expect(await readdir(join(config.dataDir, 'incoming'))).toEqual([]);
+  const late = text(chatA, '', { kind: 'file', mediaKey: unused });
+  expect(await tryOp(mina, late)).toMatchObject({ code: 'no_media' });
 });

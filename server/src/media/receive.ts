@@ -10,6 +10,11 @@ const NAME_LETTERS = 120;
 
 export const mediaPath = (dataDir: string, key: string): string => join(dataDir, 'media', key);
 export const thumbnailPath = (dataDir: string, key: string): string => `${mediaPath(dataDir, key)}.thumbnail`;
+export const incomingFolder = (dataDir: string): string => join(dataDir, 'incoming');
+
+export async function dropMedia(dataDir: string, key: string): Promise<void> {
+  await Promise.all([mediaPath, thumbnailPath].map((pathOf) => rm(pathOf(dataDir, key), { force: true })));
+}
 
 /** The end of a name that is too long is kept, for its extension. */
 function tidyName(name: string): string {
@@ -48,7 +53,7 @@ export const UPLOAD_OPTIONS = {
 
 /** Stores an upload under `key`. It enters the media folder whole and on disk, or not at all. */
 export async function receiveFile(request: FastifyRequest, dataDir: string, key: string): Promise<FileFacts> {
-  const [incoming, folder] = [join(dataDir, 'incoming'), mediaPath(dataDir, '')];
+  const [incoming, folder] = [incomingFolder(dataDir), mediaPath(dataDir, '')];
   await Promise.all([incoming, folder].map((path) => mkdir(path, { recursive: true })));
   const draft = join(incoming, key);
   try {

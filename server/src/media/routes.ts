@@ -2,7 +2,6 @@ import multipart from '@fastify/multipart';
 import { businessDateOf, idField, rowSchemas, storeOf, type Media, type Membership } from '@sro/domain';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
 import { z } from 'zod';
 import { readable } from '../chat/history';
 import { HttpError, notFound } from '../http/errors';
@@ -11,7 +10,7 @@ import { defineRoute, type Route } from '../http/route';
 import type { Services } from '../services';
 import { selectRows } from '../store/row-sql';
 import { THUMBNAIL_TYPE } from './inspect';
-import { mediaPath, receiveFile, thumbnailPath, UPLOAD_OPTIONS } from './receive';
+import { dropMedia, mediaPath, receiveFile, thumbnailPath, UPLOAD_OPTIONS } from './receive';
 import { sendFile } from './send';
 
 const upload = defineRoute({
@@ -34,8 +33,7 @@ const upload = defineRoute({
       );
       return { mediaKey: id, media };
     } catch (error) {
-      const paths = [mediaPath, thumbnailPath].map((pathOf) => pathOf(config.dataDir, id));
-      if (error instanceof HttpError) await Promise.all(paths.map((path) => rm(path, { force: true })));
+      if (error instanceof HttpError) await dropMedia(config.dataDir, id);
       throw error;
     }
   },
