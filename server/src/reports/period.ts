@@ -72,6 +72,16 @@ export interface Names {
 
 const COLUMNS = ['Date', 'Name', 'Team', 'Stays', 'Minutes', 'Amount', 'Staff id'];
 
+/** Quotes a text and disarms a formula in it, once for each text: a year repeats every name 366 times. */
+function textCells(): (text: string) => string {
+  const cells = new Map<string, string>();
+  return (text) => {
+    const cell = cells.get(text) ?? stringify([[text]], { escape_formulas: true, eof: false });
+    cells.set(text, cell);
+    return cell;
+  };
+}
+
 /** A row for each person and day. Whoever reads a stay may read the name that goes with it. */
 export async function periodCsv(
   db: Kysely<Schema>,
@@ -84,24 +94,32 @@ export async function periodCsv(
     more: sql`, sum(floor(date_part('epoch', end_at - start_at) / 60)) as minutes`,
   });
   const { people, teams } = await names();
-  const byPersonAndDay = new Map<string, [PersonSum, ...PersonSum[]]>();
+  const ranks = new Map(
+    [...people].sort(([, a], [, b]) => compareNames(a, b)).map(([id], rank) => [id, rank]),
+  );
+  const days = new Map<BusinessDate, Map<string, PersonSum[]>>();
   for (const sum of sums) {
-    const key = sum.businessDate + sum.staffProfileId;
-    if (!byPersonAndDay.get(key)?.push(sum)) byPersonAndDay.set(key, [sum]);
+    const day = days.get(sum.businessDate) ?? new Map<string, PersonSum[]>();
+    days.set(sum.businessDate, day.set(sum.staffProfileId, [...(day.get(sum.staffProfileId) ?? []), sum]));
   }
 
-  const lines = [...byPersonAndDay.values()].map((parts) => {
+  const cell = textCells();
+  function lineOf(date: BusinessDate, personId: string, parts: PersonSum[]): string {
     const add = (figure: 'stays' | 'minutes' | 'amount') =>
       parts.reduce((sum, part) => sum + part[figure], 0);
-    const [{ businessDate, staffProfileId }] = parts;
-    const team = [...new Set(parts.flatMap(({ teamId }) => teams.get(teamId) ?? []))]
-      .sort(compareNames)
-      .join(' / ');
-    const name = people.get(staffProfileId) ?? '';
-    return [businessDate, name, team, add('stays'), add('minutes'), add('amount'), staffProfileId] as const;
-  });
-  lines.sort(([dateA, nameA], [dateB, nameB]) =>
-    dateA === dateB ? compareNames(nameA, nameB) : dateA < dateB ? -1 : 1,
-  );
-  return stringify([COLUMNS, ...lines], { bom: true, escape_formulas: true, record_delimiter: 'windows' });
+    const teamNames = new Set(
+      parts.map(({ teamId }) => teams.get(teamId)).filter((name) => name !== undefined),
+    );
+    const team = cell([...teamNames].sort(compareNames).join(' / '));
+    const name = cell(people.get(personId) ?? '');
+    return `${date},${name},${team},${add('stays')},${add('minutes')},${add('amount')},${personId}`;
+  }
+  const lines = [...days]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .flatMap(([date, day]) =>
+      [...day]
+        .sort(([a], [b]) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0))
+        .map(([personId, parts]) => lineOf(date, personId, parts)),
+    );
+  return `\ufeff${[COLUMNS.join(), ...lines].join('\r\n')}\r\n`;
 }
