@@ -242,6 +242,7 @@ test('a reset code signs the account out everywhere and lets it back in', async 
   await button(page, /Sora/).click();
   await button(page, /Issue a reset code/).click();
   await answer(page, 'Issue a reset code');
+  await expect(page.getByText(`Username: ${member.username}`)).toBeVisible();
   await button(page, 'Copy code').click();
   const code = await page.evaluate(() => navigator.clipboard.readText());
 

@@ -2,28 +2,26 @@ import type { ReactNode } from 'react';
 import { formatClock, type IssuedCode } from '@sro/domain';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Text } from '@/components/ui';
+import { copyAndTell } from '@/lib/copy';
 import { useTranslation } from '@/lib/i18n';
 import { instantDateLabel } from '@/lib/i18n/dates';
-import { copyText } from '@/lib/platform/clipboard';
 import { useSetup } from '@/lib/settings/use-setup';
 import { space } from '@/lib/theme';
-import { showToast } from '@/lib/toast';
 
 /** A one-time code, large enough to read out across a counter. */
 export function IssuedCodeCard({
   issued: { code, expiresAt },
   how,
+  username,
 }: {
   issued: IssuedCode;
   how: string;
+  /** The account that the code resets. */
+  username?: string;
 }): ReactNode {
   const { t, i18n } = useTranslation();
   const { timezone } = useSetup().store;
-  const copy = () =>
-    copyText(code).then(
-      () => showToast({ text: t('common.copied'), tone: 'success' }),
-      () => showToast({ text: t('common.failed'), tone: 'error' }),
-    );
+  const copy = () => copyAndTell(code);
 
   return (
     <Card style={styles.card}>
@@ -37,6 +35,11 @@ export function IssuedCodeCard({
       >
         {code}
       </Text>
+      {username && (
+        <Text variant="strong" selectable center>
+          {t('settings.code.username', { username })}
+        </Text>
+      )}
       <Text center>{how}</Text>
       <Text variant="caption" center>
         {t('settings.code.expires', {

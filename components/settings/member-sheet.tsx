@@ -36,7 +36,7 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose()
     onClose();
     return null;
   });
-  const reset = useRequest(() => api.post<IssuedCode>(`/members/${id}/reset-code`));
+  const reset = useRequest(() => api.post<IssuedCode & { username: string }>(`/members/${id}/reset-code`));
 
   const changeRole = async () => {
     const question = {
@@ -81,7 +81,11 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose()
   return (
     <Sheet title={name} subtitle={t(`common.roles.${member.role}`)} onClose={onClose} footer={footer}>
       {reset.data ? (
-        <IssuedCodeCard issued={reset.data} how={t('settings.members.resetHow', { name })} />
+        <IssuedCodeCard
+          issued={reset.data}
+          username={reset.data.username}
+          how={t('settings.members.resetHow', { name })}
+        />
       ) : locked ? (
         <Notice tone="navy" icon="lock" text={locked} />
       ) : (

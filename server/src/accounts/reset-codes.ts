@@ -38,7 +38,7 @@ const issueResetCode = defineRoute({
   path: '/members/:id/reset-code',
   access: MANAGERS,
   summary: 'Issues a one-time password reset code to a member of a lower role',
-  schema: { params: z.object({ id: idField }), response: issuedCode },
+  schema: { params: z.object({ id: idField }), response: issuedCode.extend({ username: z.string() }) },
   handler: ({ services, member, params }) =>
     services.stores.write(member.storeId, async (write) => {
       const target = await write.read((rows) => rows.get('memberships', params.id));
@@ -59,7 +59,12 @@ const issueResetCode = defineRoute({
         .onConflict((conflict) => conflict.column('userId').doUpdateSet(fields))
         .execute();
       auditReset(write, member.id, 'issue_reset_code', target);
-      return { code, expiresAt };
+      const { username } = await write.db
+        .selectFrom('users')
+        .select('username')
+        .where('id', '=', target.userId)
+        .executeTakeFirstOrThrow();
+      return { code, expiresAt, username };
     }),
 });
 

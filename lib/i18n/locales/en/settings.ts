@@ -132,7 +132,11 @@ export const settings = {
     how: 'They create an account, then enter this code on Join Store.',
     another: 'Invite another',
   },
-  code: { copy: 'Copy code', expires: 'Works once, until {{date}} {{time}}.' },
+  code: {
+    username: 'Username: {{username}}',
+    copy: 'Copy code',
+    expires: 'Works once, until {{date}} {{time}}.',
+  },
   setup: {
     title: 'Set up {{name}}',
     step: 'Step {{step}} of {{count}}',

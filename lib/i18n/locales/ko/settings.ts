@@ -130,7 +130,11 @@ export const settings: Translation<typeof english> = {
     how: '계정을 만든 뒤 매장 참여 화면에 이 코드를 입력하면 됩니다.',
     another: '한 명 더 초대',
   },
-  code: { copy: '코드 복사', expires: '{{date}} {{time}}까지 한 번 쓸 수 있습니다.' },
+  code: {
+    username: '아이디: {{username}}',
+    copy: '코드 복사',
+    expires: '{{date}} {{time}}까지 한 번 쓸 수 있습니다.',
+  },
   setup: {
     title: '{{name}} 설정',
     step: '{{count}}단계 중 {{step}}단계',
