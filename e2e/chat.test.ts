@@ -257,3 +257,48 @@ it('shows read counts, reactions and the pinned notice to the other side', async
   await input(counter).press('ControlOrMeta+v');
   await expect(input(counter)).toHaveValue('Meeting at 9');
 });
+
+const numbered = (roomId, from, count) =>
+  Array.from({ length: count }, (_, index) => text(roomId, `Note ${from + index}.`));
+
+it('opens a search result at its place, pages on from there, and returns to the latest', async () => {
+  const { owner, mina, hall } = await setUp();
+  await owner.send(...numbered(hall, 1, 70), text(hall, 'The ice is late'), ...numbered(hall, 72, 130));
+  const page = await inChat(mina, hall);
+  await button(page, 'Search messages').click();
+  await page.getByRole('textbox', { name: 'Search messages' }).fill('ice');
+  await button(page, 'Show in the chat').click();
+
+  await expect(page.getByTestId('found')).toContainText('The ice is late');
+  const isOnScreen = async (words) => {
+    const [row, list] = await Promise.all(
+      [message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()),
+    );
+    return row.y >= list.y && row.y + row.height <= list.y + list.height;
+  };
+  for (const words of ['The ice is late', 'Note 72.']) {
+    await expect.poll(() => isOnScreen(words)).toBe(true);
+  }
+  await expect(message(page, 'Note 70.')).toBeVisible();
+
+  await button(page, 'Later messages').click();
+  await expect(message(page, 'Note 122.')).toBeVisible();
+  await button(page, 'Go to the latest').click();
+  await expect(message(page, 'Note 201.')).toBeVisible();
+});
+
+it("counts an unread message that lies behind twenty of a blocked sender's", async () => {
+  const { owner, lead, mina, hall } = await setUp();
+  await block(mina, lead);
+  await say(owner, hall, 'Meeting at nine');
+  await lead.send(...numbered(hall, 1, 25));
+  const { page } = await app.open(mina, { size: 'phone', path: '/chat' });
+  const row = page.getByTestId('chat-row').filter({ hasText: 'Meeting at nine' });
+  await expect(row.getByRole('img', { name: '1 unread' })).toBeVisible();
+
+  await row.click();
+  await expect(message(page, 'Meeting at nine')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row).toBeVisible();
+  await expect(row.getByRole('img', { name: '1 unread' })).toBeHidden();
+});

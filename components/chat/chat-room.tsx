@@ -1,7 +1,16 @@
 import { blockOf, chatTitle, cleanLine, othersIn, type ChatRoom, type Message } from '@sro/domain';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Header, IconButton, Notice, Screen, SearchField, useLayout } from '@/components/ui';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  LoadingState,
+  Notice,
+  Screen,
+  SearchField,
+  useLayout,
+} from '@/components/ui';
 import { InFront } from '@/components/ui/screen';
 import { chatOnScreen } from '@/lib/chat/use-chat-services';
 import { useConversation, useReadMark } from '@/lib/chat/use-messages';
@@ -9,6 +18,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useRows, useStore } from '@/lib/store';
 import { space } from '@/lib/theme';
 import { Composer } from './composer';
+import { FoundMessage } from './found-message';
 import { MessageList, type MessageListHandle } from './message-list';
 import { MessageMenu } from './message-menu';
 import { PinnedBar } from './pinned-bar';
@@ -34,6 +44,7 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
   const { gutter } = useLayout();
   const [search, setSearch] = useState<string | null>(null);
   const [menuFor, setMenuFor] = useState<Message>();
+  const [found, setFound] = useState<Message>();
   const [replyTo, setReplyTo] = useState<Message>();
   const [listingMembers, setListingMembers] = useState(false);
   const list = useRef<MessageListHandle>(null);
@@ -46,7 +57,7 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
   const query = useAfterPause(cleanLine(search ?? ''));
   const searching = search !== null;
 
-  const onScreen = use(InFront) && !query;
+  const onScreen = use(InFront) && !query && !found;
   useReadMark(id, onScreen);
   useEffect(() => {
     if (!onScreen) return;
@@ -58,7 +69,12 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
     setSearch(null);
     setReplyTo(message);
   }
+  function open(message: Message) {
+    setSearch(null);
+    setFound(message);
+  }
   function sent() {
+    setFound(undefined);
     setReplyTo(undefined);
     list.current?.showLatest();
   }
@@ -115,11 +131,24 @@ export function ChatRoomView({ room }: { room: ChatRoom }): ReactNode {
         )}
       </View>
       {query ? (
-        <SearchResults roomId={id} query={query} onMenu={setMenuFor} />
+        <SearchResults roomId={id} query={query} onMenu={setMenuFor} onOpen={open} />
+      ) : found ? (
+        <FoundMessage
+          key={found.id}
+          message={found}
+          onMenu={setMenuFor}
+          onLeave={() => setFound(undefined)}
+        />
       ) : feed.messages.length > 0 ? (
         <MessageList ref={list} feed={feed} onMenu={setMenuFor} />
+      ) : feed.status === 'loading' ? (
+        <LoadingState />
       ) : (
-        <EmptyState icon="message-circle" title={t('chat.empty')} message={t('chat.emptyHint')} />
+        <EmptyState
+          icon="message-circle"
+          title={t('chat.empty')}
+          message={searching ? undefined : t('chat.emptyHint')}
+        />
       )}
       {menuFor && <MessageMenu message={menuFor} onReply={reply} onClose={() => setMenuFor(undefined)} />}
       {listingMembers && <MembersSheet roomId={id} onClose={() => setListingMembers(false)} />}

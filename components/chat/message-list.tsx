@@ -3,11 +3,11 @@ import type { Message } from '@sro/domain';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { Button, Text, useLayout } from '@/components/ui';
-import type { MessageFeed } from '@/lib/chat/use-messages';
+import type { MessageFeed, Pager } from '@/lib/chat/use-messages';
 import { useTranslation } from '@/lib/i18n';
 import { instantDateLabel } from '@/lib/i18n/dates';
 import { useStore } from '@/lib/store';
-import { space } from '@/lib/theme';
+import { colors, radius, space } from '@/lib/theme';
 import { MessageRow } from './message-row';
 
 const NEAR_END = 60;
@@ -19,17 +19,22 @@ export interface MessageListHandle {
 interface MessageListProps {
   feed: MessageFeed;
   onMenu(message: Message): void;
+  /** Makes each message a way to its place in the chat. */
+  onOpen?(message: Message): void;
+  /** The message at which the list opens, in place of its end. */
+  markedId?: string;
   ref?: Ref<MessageListHandle>;
 }
 
 /** Oldest first. It follows new messages until the reader scrolls back. */
-export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode {
+export function MessageList({ feed, onMenu, onOpen, markedId, ref }: MessageListProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { store } = useStore();
   const { gutter } = useLayout();
   const list = useRef<FlashListRef<Message>>(null);
-  const place = useRef({ following: true, offset: 0, size: 0 });
-  const { messages, status } = feed;
+  const place = useRef({ following: !markedId, offset: 0, size: 0 });
+  const { messages } = feed;
+  const marked = messages.findIndex(({ id }) => id === markedId);
   const dayOf = (message?: Message) =>
     message && instantDateLabel(message.createdAt, store.timezone, i18n.language, 'full');
 
@@ -48,23 +53,26 @@ export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode 
     const { following, offset, size } = place.current;
     const nearEnd = contentSize.height - layoutMeasurement.height - y < NEAR_END;
     const movedUp = y < offset && offset - y > size - contentSize.height;
-    place.current = { following: nearEnd || (following && !movedUp), offset: y, size: contentSize.height };
+    place.current = {
+      following: !markedId && (nearEnd || (following && !movedUp)),
+      offset: y,
+      size: contentSize.height,
+    };
   }
 
-  function loadEarlier() {
-    place.current.following = false;
-    (status === 'error' ? feed.retry : feed.loadMore)();
-  }
-
-  const earlier = (feed.hasMore || status !== 'ready') && (
-    <Button
-      compact
-      variant="quiet"
-      label={t(status === 'error' ? 'chat.earlierFailed' : 'chat.earlier')}
-      busy={feed.loadingMore || status === 'loading'}
-      onPress={loadEarlier}
-    />
-  );
+  const more = ({ hasMore, status, loadingMore, retry, loadMore }: Pager, side: 'earlier' | 'later') =>
+    (hasMore || status !== 'ready') && (
+      <Button
+        compact
+        variant="quiet"
+        label={t(status === 'error' ? `chat.${side}Failed` : `chat.${side}`)}
+        busy={loadingMore || status === 'loading'}
+        onPress={() => {
+          place.current.following = false;
+          (status === 'error' ? retry : loadMore)();
+        }}
+      />
+    );
   return (
     <FlashList
       ref={list}
@@ -73,10 +81,12 @@ export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode 
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       extraData={i18n.language}
-      maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+      maintainVisibleContentPosition={{ startRenderingFromBottom: marked < 0 }}
+      initialScrollIndex={marked < 0 ? undefined : marked}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: space.sm }}
-      ListHeaderComponent={<View>{earlier}</View>}
+      ListHeaderComponent={<View>{more(feed, 'earlier')}</View>}
+      ListFooterComponent={<View>{feed.later && more(feed.later, 'later')}</View>}
       onScroll={({ nativeEvent }) => track(nativeEvent)}
       onContentSizeChange={follow}
       onLayout={follow}
@@ -87,7 +97,9 @@ export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode 
               {dayOf(item)}
             </Text>
           )}
-          <MessageRow message={item} onMenu={onMenu} />
+          <View {...(item.id === markedId && { style: styles.marked, testID: 'found' })}>
+            <MessageRow message={item} onMenu={onMenu} onOpen={onOpen} />
+          </View>
         </>
       )}
     />
@@ -96,4 +108,10 @@ export function MessageList({ feed, onMenu, ref }: MessageListProps): ReactNode 
 
 const styles = StyleSheet.create({
   day: { paddingVertical: space.sm },
+  marked: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.row,
+    backgroundColor: colors.navyWash,
+  },
 });

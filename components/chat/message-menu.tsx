@@ -2,8 +2,8 @@ import { intent, reportReasonField, type Message } from '@sro/domain';
 import { useState, type ReactNode } from 'react';
 import { Card, ListRow, Sheet, Text } from '@/components/ui';
 import { summaryOf } from '@/lib/chat/words';
+import { copyAndTell } from '@/lib/copy';
 import { useTranslation } from '@/lib/i18n';
-import { copyText } from '@/lib/platform/clipboard';
 import { useRows, useStore } from '@/lib/store';
 import { showToast } from '@/lib/toast';
 import { OneLineSheet } from './one-line-sheet';
@@ -28,7 +28,7 @@ export function MessageMenu({ message, onReply, onClose }: MessageMenuProps): Re
     void run();
     onClose();
   };
-  const copy = () => copyText(summary).then(() => showToast({ text: t('common.copied') }));
+  const copy = () => copyAndTell(summary);
   const pin = () =>
     act(intent('chat_rooms', 'pin', { id: message.roomId, messageId: pinned ? null : message.id }));
   const pinLabel = t(pinned ? 'chat.message.unpin' : 'chat.message.pin');

@@ -24,13 +24,13 @@ function Quote({ roomId, id }: { roomId: string; id: string }) {
   );
 }
 
-export function MessageRow({
-  message,
-  onMenu,
-}: {
+interface MessageRowProps {
   message: Message;
   onMenu(message: Message): void;
-}): ReactNode {
+  onOpen?(message: Message): void;
+}
+
+export function MessageRow({ message, onMenu, onOpen }: MessageRowProps): ReactNode {
   const { id, roomId, senderId, replyToId, mediaKey, file, businessDate, request, body } = message;
   const { t } = useTranslation();
   const { me, store } = useStore();
@@ -39,6 +39,7 @@ export function MessageRow({
   const pending = usePending('messages', id);
   const mine = senderId === me.id;
   const openMenu = () => onMenu(message);
+  const open = onOpen && (() => onOpen(message));
   const held = useRef(false);
   // A browser would turn the lifting of the finger into a click on the menu that has opened under it.
   const hold: PressableProps = {
@@ -58,7 +59,7 @@ export function MessageRow({
         </Text>
       )}
       <View style={[styles.line, mine && styles.mirrored]}>
-        <Pressable accessible={false} tabIndex={-1} {...hold} style={styles.hold}>
+        <Pressable accessible={false} tabIndex={-1} {...hold} onPress={open} style={styles.hold}>
           <Bubble mine={mine} marked={!mine && (!!request || message.mentions.includes(me.id))}>
             {replyToId && <Quote roomId={roomId} id={replyToId} />}
             {mediaKey && file && <MediaContent key={id} kind={message.kind} stored={{ mediaKey, file }} />}
@@ -87,6 +88,9 @@ export function MessageRow({
           label={t('chat.message.options')}
           onPress={openMenu}
         />
+        {open && (
+          <IconButton icon="corner-down-right" size={18} label={t('chat.search.open')} onPress={open} />
+        )}
       </View>
       <Reactions messageId={id} />
     </View>

@@ -9,9 +9,10 @@ interface SearchResultsProps {
   roomId: string;
   query: string;
   onMenu(message: Message): void;
+  onOpen(message: Message): void;
 }
 
-export function SearchResults({ roomId, query, onMenu }: SearchResultsProps): ReactNode {
+export function SearchResults({ roomId, query, onMenu, onOpen }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const feed = useSearch(roomId, query);
   if (feed.status === 'loading') return <LoadingState />;
@@ -21,7 +22,7 @@ export function SearchResults({ roomId, query, onMenu }: SearchResultsProps): Re
       {feed.messages.length === 0 ? (
         <EmptyState icon="search" title={t('chat.search.nothing')} />
       ) : (
-        <MessageList key={query} feed={feed} onMenu={onMenu} />
+        <MessageList key={query} feed={feed} onMenu={onMenu} onOpen={onOpen} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function chatLines(rows: Rows, myId: string): ChatLine[] {
   const lines = rows.held('chat_members', 'membershipId', myId).flatMap(({ roomId, lastReadSeq }) => {
     const room = rows.get('chat_rooms', roomId);
     if (!room || (room.lastSeq === 0 && rows.get('teams', room.teamId)?.archived)) return [];
-    const recent = heldMessages(rows, roomId).filter(({ seq }) => seq > room.lastSeq - RECENT_MESSAGES);
+    const recent = heldMessages(rows, roomId).slice(0, RECENT_MESSAGES);
     const unread = recent.filter(({ seq, senderId }) => seq > lastReadSeq && senderId !== myId).length;
     const moreUnread = unread === RECENT_MESSAGES && room.lastSeq - lastReadSeq > unread;
     const title = chatTitle(rows, room, myId);
@@ -34,6 +34,18 @@ export function chatLines(rows: Rows, myId: string): ChatLine[] {
       timeOf(b) - timeOf(a) ||
       compareNames(a.title, b.title),
   );
+}
+
+/** Chats in which blocked people's messages crowd out of `/state` others that may be unread. */
+export function crowdedChats(rows: Rows, myId: string): ChatRoom[] {
+  if (rows.all('blocks').length === 0) return [];
+  return rows.held('chat_members', 'membershipId', myId).flatMap(({ roomId, lastReadSeq }) => {
+    const room = rows.get('chat_rooms', roomId);
+    const beforeRecent = (room?.lastSeq ?? 0) - RECENT_MESSAGES;
+    if (!room || lastReadSeq >= beforeRecent) return [];
+    const recent = heldMessages(rows, roomId).filter(({ seq }) => seq > beforeRecent);
+    return recent.length < RECENT_MESSAGES ? [room] : [];
+  });
 }
 
 export function unreadTotal(rows: Rows, myId: string): number {

@@ -9,6 +9,9 @@ export const chat = {
   goneHint: 'It does not exist, or you are not in it.',
   earlier: 'Earlier messages',
   earlierFailed: 'Earlier messages need a connection',
+  later: 'Later messages',
+  laterFailed: 'Later messages need a connection',
+  latest: 'Go to the latest',
   new: {
     title: 'New chat',
     hint: 'Pick one person, or several for a group.',
@@ -40,6 +43,7 @@ export const chat = {
   search: {
     label: 'Search messages',
     close: 'Close search',
+    open: 'Show in the chat',
     nothing: 'No messages found',
     offline: 'No connection. Only the messages on this device were searched.',
   },

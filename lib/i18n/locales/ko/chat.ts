@@ -11,6 +11,9 @@ export const chat: Translation<typeof english> = {
   goneHint: '없는 채팅방이거나 참여 중인 채팅방이 아닙니다.',
   earlier: '이전 메시지',
   earlierFailed: '이전 메시지는 연결이 필요합니다',
+  later: '다음 메시지',
+  laterFailed: '다음 메시지는 연결이 필요합니다',
+  latest: '최신 메시지로',
   new: {
     title: '새 채팅',
     hint: '한 명을 고르면 1:1, 여러 명이면 그룹입니다.',
@@ -42,6 +45,7 @@ export const chat: Translation<typeof english> = {
   search: {
     label: '메시지 검색',
     close: '검색 닫기',
+    open: '대화에서 보기',
     nothing: '찾는 메시지가 없습니다',
     offline: '연결이 없어 이 기기에 있는 메시지만 검색했습니다.',
   },
