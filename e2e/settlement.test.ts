@@ -199,3 +199,21 @@ test("My Settlement groups a staff member's own stays by day, and keeps tonight'
   await expect(page.getByText('Earlier days could not be loaded.')).toBeVisible();
   await expect(total(page)).toBeHidden();
 });
+
+test("an open period keeps yesterday's latest total when that day is closed elsewhere", async () => {
+  const store = await app.createStore();
+  const mina = await store.addStaff('Mina');
+  await store.owner.send(...pastStay(store, mina, DAY));
+  const { page } = await app.open(store.owner, { path: '/settlement' });
+  await page.getByRole('tab', { name: 'Period' }).click();
+  await expect(total(page)).toHaveText('₩150,000');
+  await store.owner.send(...pastStay(store, mina, DAY - 120));
+  await expect(total(page)).toHaveText('₩300,000');
+
+  const businessDate = '2026-03-12';
+  const { digest } = await report(store, businessDate);
+  const askedAgain = page.waitForResponse(/\/reports\/period/);
+  await store.owner.send(intent('day_closes', 'confirm', { id: randomUUID(), businessDate, digest }));
+  await askedAgain;
+  await expect(total(page)).toHaveText('₩300,000');
+});

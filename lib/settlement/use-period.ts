@@ -18,7 +18,8 @@ export function usePeriod(period: Period): PeriodDays {
     return datesOf({ from: firstDay, to: today }).map((date) => dayTotal(rows, date, now));
   });
   const { data, status, refetch } = useQuery({
-    queryKey: ['period', period],
+    // A day that the device stops following has changed since the server last summed it.
+    queryKey: ['period', period, live[0]?.businessDate],
     queryFn: () => api.get<PeriodReport>('/reports/period', { ...period }),
   });
   return { days: withLiveDays(period, data?.days ?? [], live), status, retry: refetch };
