@@ -11,6 +11,7 @@ const unusedOnWeb = [
   ['@react-navigation/bottom-tabs/', /\/BottomTabItem\.js$/], // the app draws its own tab bar
   ['@react-navigation/elements/', /\/(Badge|Button|Header(BackButton|Background|Button|Title)?)\.js$/], // and headers
   ['@shopify/flash-list/', /\/benchmark\/|\/(Masonry|Grid)LayoutManager$|\/AnimatedFlashList$/],
+  ['@tanstack/query-core/build/modern/index', /\/(hydration|queriesObserver)\.js$/], // hydrate and useQueries
   ['expo-av/', /\/Audio\/Recording$/], // a browser records with MediaRecorder
   ['expo-image/', /\/thumbhash\/thumbhash$|^\.\/decode$/], // placeholders from a hash
   ['expo-router/', /\/(Sitemap|useSitemap|LinkWithPreview|HrefPreview|ErrorBoundary)$/],
