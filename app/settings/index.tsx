@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { hourLabel, zoneLabel } from '@/components/settings/store-fields';
+import { zoneLabel } from '@/components/settings/store-fields';
 import { StoreSheet } from '@/components/settings/store-sheet';
 import { Card, Header, ListRow, Screen } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+import { hourLabel } from '@/lib/i18n/moments';
 import { useSetup } from '@/lib/settings/use-setup';
 
 export default function StoreSettingsScreen(): ReactNode {

@@ -75,7 +75,9 @@ export function PartyList({
             <Notice
               tone={anyEmpty ? 'green' : 'grey'}
               text={
-                anyEmpty ? t('queue.emptyRooms', { rooms: emptyRooms.join(', ') }) : t('queue.noEmptyRoom')
+                anyEmpty
+                  ? t('queue.emptyRooms', { count: emptyRooms.length, rooms: emptyRooms.join(', ') })
+                  : t('queue.noEmptyRoom')
               }
             />
           </View>

@@ -15,14 +15,11 @@ import {
 } from '@/components/ui';
 import { pillStyles } from '@/components/ui/field-frame';
 import { useTranslation } from '@/lib/i18n';
+import { hourLabel } from '@/lib/i18n/moments';
 import { findTimeZones } from '@/lib/settings/time-zones';
 
 export const storeSchema = z.object(storeFields);
 type StoreValues = z.input<typeof storeSchema>;
-
-export function hourLabel(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 export function zoneLabel(zone: string): string {
   return zone.replace(/_/g, ' ');

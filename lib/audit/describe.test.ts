@@ -91,3 +91,16 @@ test('every audited action and table has words', () => {
   const keys = audited.flatMap((name) => [`audit.deeds.${name}`, `audit.entities.${name.split('.')[0]}`]);
   expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
 });
+
+test('a change of order reads as a direction, not as a sort key', () => {
+  const world = new World();
+  const [first, second] = ['Kim', 'Lee'].map((partyName) =>
+    world.do('queue_entries', 'add', { id: world.newId(), partyName, headcount: 2 }),
+  );
+  const moved = (beforeId: string | null) =>
+    logged(world, intent('queue_entries', 'reorder', { id: second, beforeId }))[0]?.stories.find(
+      ({ subject }) => subject.endsWith('Lee'),
+    )?.changes;
+  expect(moved(first)).toEqual([{ label: 'Order', before: null, after: 'moved up' }]);
+  expect(moved(null)).toEqual([{ label: 'Order', before: null, after: 'moved down' }]);
+});

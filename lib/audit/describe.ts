@@ -4,7 +4,7 @@ import { FIELDS, wordFor, type Names } from './fields';
 
 export interface FieldChange {
   label: string;
-  /** Null in a new row. */
+  /** Null in a new row, and where `after` tells the change. */
   before: string | null;
   after: string;
 }
@@ -42,6 +42,8 @@ const NAMING = [
 ];
 /** Said by a new row's subject, or true of every new row. */
 const UNSAID_WHEN_NEW = ['active', 'businessDate', 'position', 'sortOrder', 'sessionId', 'userId'];
+/** Their values are not places in the list, so only the direction of a change means anything. */
+const SORT_KEYS = ['position', 'sortOrder'];
 const TERMS = ['blockMinutes', 'graceMinutes', 'minimumBlocks'];
 
 function show(field: string, row: Values | null, names: Names): string | undefined {
@@ -69,13 +71,21 @@ function storyOf({ id, entity, before, after }: AuditRow, names: Names): RowStor
     return Boolean(after[field]) && !(entity === 'assignments' && TERMS.includes(field));
   }
 
-  const changes = Object.entries(FIELDS)
-    .filter(([field]) => isWorthSaying(field))
-    .map(([field, [label]]) => ({
-      label: t(`audit.fields.${label}`),
+  function wordsFor(field: string): Omit<FieldChange, 'label'> {
+    if (before && after && SORT_KEYS.includes(field)) {
+      return {
+        before: null,
+        after: t(Number(after[field]) < Number(before[field]) ? 'audit.movedUp' : 'audit.movedDown'),
+      };
+    }
+    return {
       before: before && (show(field, before, names) ?? t('audit.blank')),
       after: show(field, after, names) ?? t('audit.blank'),
-    }));
+    };
+  }
+  const changes = Object.entries(FIELDS)
+    .filter(([field]) => isWorthSaying(field))
+    .map(([field, [label]]) => ({ label: t(`audit.fields.${label}`), ...wordsFor(field) }));
   const subject = [wordFor('entities', entity), nameOf(entity, row, naming, names)]
     .filter(Boolean)
     .join(' · ');

@@ -2,7 +2,7 @@ import { formatWon, storeOf, type Role, type Rows, type Settlement } from '@sro/
 import { i18n, t } from '@/lib/i18n';
 import { dateLabel } from '@/lib/i18n/dates';
 import type { audit } from '@/lib/i18n/locales/en/audit';
-import { momentLabel } from '@/lib/i18n/moments';
+import { hourLabel, momentLabel } from '@/lib/i18n/moments';
 
 export interface Names {
   rows: Rows;
@@ -34,7 +34,6 @@ const sessionRoom: Show = (id: string, { sessionRooms }) => sessionRooms[id];
 const day: Show = (date: string) => dateLabel(date, i18n.language);
 const rate: Show = (id: string, { rows }) => rows.get('rate_tables', id)?.name;
 const total: Show = ({ total }: Settlement) => formatWon(total);
-const hour: Show = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 
 /** The fields that say something to a manager, in the order shown, each with its label and its wording. */
 export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
@@ -80,5 +79,5 @@ export const FIELDS: Record<string, [keyof typeof audit.fields, Show]> = {
   userId: ['linked', yesNo],
   forgotten: ['forgotten', yesNo],
   timezone: ['zone', text],
-  businessDayStartHour: ['dayStart', hour],
+  businessDayStartHour: ['dayStart', hourLabel],
 };

@@ -10,3 +10,7 @@ export function momentLabel(
 ): string {
   return `${instantDateLabel(instant, timeZone, language, style)} ${formatClock(instant, timeZone)}`;
 }
+
+export function hourLabel(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}

@@ -18,6 +18,8 @@ export const audit = {
   yes: 'Yes',
   no: 'No',
   blank: 'none',
+  movedUp: 'moved up',
+  movedDown: 'moved down',
   removed: 'Removed',
   stay: '{{name}} in room {{room}}',
   entities: {

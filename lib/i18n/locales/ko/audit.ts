@@ -21,6 +21,8 @@ export const audit: Translation<typeof english> = {
   yes: '예',
   no: '아니요',
   blank: '없음',
+  movedUp: '앞으로 옮김',
+  movedDown: '뒤로 옮김',
   removed: '삭제됨',
   stay: '{{name}}, {{room}} 룸',
   entities: {

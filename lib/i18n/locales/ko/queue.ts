@@ -21,7 +21,7 @@ export const queue: Translation<typeof english> = {
   gone: '입실 및 취소',
   seat: '입실',
   seatParty: '{{name}} 입실',
-  emptyRooms: '빈 룸: {{rooms}}',
+  emptyRooms_other: '{{rooms}} 룸이 비어 있습니다.',
   noEmptyRoom: '아직 빈 룸이 없습니다.',
   place: '대기 순번',
   cancelParty: '대기 취소',
