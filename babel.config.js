@@ -6,16 +6,19 @@ const plainLocations = ({ types }) => ({
     }),
 });
 
+/** Forms and lists that are seldom open and do not tick. Memoising them would nearly double their size. */
+const PLAIN_SCREENS = /(components[\\/](account|audit|settings)|app[\\/]settings)[\\/]/;
+const isLibrary = (file = '') => file.slice(__dirname.length).includes('node_modules');
+const isMemoised = (file) => !PLAIN_SCREENS.test(file);
+
 module.exports = function (api) {
   const web = api.caller((caller) => caller?.platform === 'web');
+  const options = { 'react-compiler': { sources: isMemoised }, web: { worklets: false, reanimated: false } };
+  // The preset adds this plugin itself for phones. A browser has no second runtime to send worklets to, and
+  // needs it only to find what the app's own animated styles depend on.
+  const worklets = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
   return {
-    presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
-    // The preset adds this plugin itself for phones. A browser has no second runtime to send worklets' source to.
-    plugins: web
-      ? [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }],
-          plainLocations,
-        ]
-      : [],
+    presets: [['babel-preset-expo', options]],
+    overrides: web ? [{ exclude: isLibrary, plugins: [worklets, plainLocations] }] : [],
   };
 };
