@@ -86,3 +86,17 @@ test('the image holds every room, also those scrolled out of sight on a phone', 
   };
   expect([...(await image.extract(stripe).removeAlpha().raw().toBuffer())]).toEqual([0x8b, 0, 0]);
 });
+
+test("a lead's Overview has every room, and only their own team's people and amounts", async () => {
+  const store = await app.createStore();
+  const lead = await store.addMember('team_lead');
+  const session = await store.startRoom(3, { minutesAgo: 70 });
+  await store.assign(await store.addStaff('Mina'), session, { minutesAgo: 61 });
+  await store.assign(await store.addStaff('Sora', { team: 'Team B' }), session, { minutesAgo: 61 });
+  const { page } = await app.open(lead, { size: 'smallPhone' });
+  const picture = await openOverview(page);
+
+  await expect(page.getByTestId('overview-room')).toHaveCount(6);
+  await expect(picture).toContainText(/your team ₩150,000.*Team A 1\/1.*Mina/);
+  expect(await picture.innerText()).not.toMatch(/Sora|Team B/);
+});

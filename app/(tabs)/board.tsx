@@ -17,7 +17,7 @@ export default function BoardScreen(): ReactNode {
   const views = viewsFor(me.role);
   const view = views.find((allowed) => allowed === params.view) ?? 'rooms';
 
-  const toggle = views.length > 1 && (
+  const toggle = (
     <Segmented
       onDark
       label={t('board.views.label')}
@@ -30,7 +30,7 @@ export default function BoardScreen(): ReactNode {
   const header = isCounter ? (
     <Header title={store.name} subtitle={view !== 'overview' && <BoardSummary />} right={toggle} />
   ) : (
-    <Header title={toggle ? undefined : store.name}>{toggle}</Header>
+    <Header>{toggle}</Header>
   );
 
   return (

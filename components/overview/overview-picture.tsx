@@ -2,6 +2,7 @@ import { formatWon } from '@sro/domain';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useLayout } from '@/components/ui';
+import { runningLabelFor } from '@/lib/board/views';
 import { useTranslation } from '@/lib/i18n';
 import { dateLabel } from '@/lib/i18n/dates';
 import type { Overview } from '@/lib/overview/overview';
@@ -17,7 +18,7 @@ const GAP = 2;
 /** What is saved or shared is this view itself, at its full height. */
 export function OverviewPicture({ overview, ref }: { overview: Overview; ref: Ref<View> }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { store } = useStore();
+  const { store, me } = useStore();
   const { width, gutter, isCounter } = useLayout();
   const { date, clock, occupied, running, tiles, teams } = overview;
   const brief = !isCounter && tiles.length > ROOMS_IN_FULL;
@@ -27,7 +28,7 @@ export function OverviewPicture({ overview, ref }: { overview: Overview; ref: Re
     dateLabel(date, i18n.language),
     clock,
     t('board.summary.rooms', { occupied, rooms: tiles.length }),
-    running !== null && t('board.summary.running', { amount: formatWon(running) }),
+    running !== null && t(`board.summary.${runningLabelFor(me.role)}`, { amount: formatWon(running) }),
   ];
 
   return (

@@ -53,7 +53,7 @@ export const settings = {
     people_one: '{{count}} person',
     people_other: '{{count}} people',
     lead: 'Lead',
-    ledBy: 'Lead {{name}}',
+    ledBy: 'led by {{name}}',
     noLead: 'No lead',
     leadHint: 'Gets the team’s quick requests. With no lead they go to the managers.',
     rate: 'Rate',

@@ -51,7 +51,7 @@ export const settings: Translation<typeof english> = {
     name: '팀 이름',
     people_other: '{{count}}명',
     lead: '팀장',
-    ledBy: '팀장 {{name}}',
+    ledBy: '팀장: {{name}}',
     noLead: '팀장 없음',
     leadHint: '팀의 빠른 요청을 받습니다. 팀장이 없으면 매니저에게 갑니다.',
     rate: '요금표',
