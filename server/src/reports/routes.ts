@@ -27,7 +27,8 @@ import { defineRoute, type Route } from '../http/route';
 import type { Services } from '../services';
 import { auditPage } from './audit';
 import { dayChanges, dayReport } from './day';
-import { periodCsv, periodReport, type Names } from './period';
+import { periodReport } from './period';
+import { periodCsv, type Names } from './period-csv';
 import { listStays } from './stays';
 import { unclosedDays } from './unclosed-days';
 
