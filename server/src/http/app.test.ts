@@ -65,6 +65,14 @@ test('pages may load only from this server, and plain HTTP is not upgraded', asy
   expect(policy).not.toMatch(/upgrade-insecure|https:/);
 });
 
+test('the answer to a POST is JSON that no browser may take for a page', async () => {
+  for (const path of ['/ops', '/board']) {
+    const { headers } = await fetch(server.url + path, { method: 'POST', headers: { accept: 'text/html' } });
+    expect(headers.get('content-type')).toMatch(/^application\/json/);
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  }
+});
+
 test.each([
   ['broken JSON', 'application/json', '{"username":', 400],
   ['no body', 'application/json', '', 400],

@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
+import helmet, { xContentTypeOptions } from 'helmet';
 import type { Services } from '../services';
 import { refuseUnreadable, refuseUnroutable, wordEarlyRefusals } from './early-refusals';
 import { sendError, tooManyRequests } from './errors';
@@ -53,7 +53,11 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
 
   // Fastify's helmet plugin builds this again for every request.
   const secure = helmet({ contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY } });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  // The answer to a POST is always JSON, so the rules for pages would only add 600 bytes to every op.
+  const secureJson = xContentTypeOptions();
+  app.addHook('onRequest', ({ method, raw }, reply, done) =>
+    (method === 'POST' ? secureJson : secure)(raw, reply.raw, () => done()),
+  );
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

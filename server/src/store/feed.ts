@@ -1,7 +1,15 @@
-import { SOCKET_NOT_A_MEMBER, toInstant, type Cursor, type Frame, type Notice } from '@sro/domain';
-import { createCutter, deltaMembers, deltaSince } from './deltas';
+import {
+  SOCKET_NOT_A_MEMBER,
+  toInstant,
+  type Cursor,
+  type Frame,
+  type Instant,
+  type Notice,
+} from '@sro/domain';
+import { deltaSince } from './deltas';
+import { createFrames, type Frames } from './frames';
 import type { Commit } from './journal';
-import { createDeltaPacker, pack } from './packing';
+import { pack } from './packing';
 import type { Snapshot } from './snapshot';
 import type { Turns } from './turns';
 
@@ -31,6 +39,7 @@ interface Subscriber extends Cursor {
 /** Sends each of a store's sockets its own share of every commit, as an unbroken chain of deltas. */
 export class Feed {
   private readonly subscribers = new Set<Subscriber>();
+  private readonly prepared = new WeakMap<Commit, Frames>();
 
   constructor(
     private readonly turns: Turns,
@@ -49,12 +58,21 @@ export class Feed {
     return () => void this.subscribers.delete(subscriber);
   }
 
+  /** Packs the frames of a commit that is on its way to the disk, so that publishing has only to send them. */
+  prepare(snapshot: Snapshot, commit: Commit, clock: Instant): void {
+    if (this.subscribers.size === 0) return;
+    const frames = createFrames(commit, clock, toInstant(this.now()));
+    this.prepared.set(commit, frames);
+    for (const { membershipId, outlet } of this.subscribers) {
+      const reader = outlet.packed && snapshot.reader(membershipId);
+      if (reader) frames.packed(reader);
+    }
+  }
+
   publish(snapshot: Snapshot, commit: Commit): void {
     if (this.subscribers.size === 0) return;
     const { clock } = snapshot.head;
-    const cut = createCutter(commit, clock);
-    const now = toInstant(this.now());
-    const packDelta = createDeltaPacker(clock, now);
+    const frames = this.prepared.get(commit) ?? createFrames(commit, clock, toInstant(this.now()));
     for (const subscriber of this.subscribers) {
       if (subscriber.behind) continue;
       const reader = snapshot.reader(subscriber.membershipId);
@@ -62,12 +80,11 @@ export class Feed {
         this.catchUp(subscriber);
         continue;
       }
-      const lists = cut(reader.viewer);
-      if (!lists) continue;
       const { outlet, since = null } = subscriber;
+      const frame = outlet.packed ? frames.packed(reader) : frames.text(reader, since);
+      if (!frame) continue;
       subscriber.since = clock;
-      if (outlet.packed) outlet.send(packDelta(lists));
-      else outlet.send(`{"type":"delta",${deltaMembers(since, clock, reader.scope, now, lists)}}`);
+      outlet.send(frame);
     }
   }
 

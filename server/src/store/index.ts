@@ -14,6 +14,7 @@ import { isOutage } from '../database/outage';
 import { deltaSince } from './deltas';
 import { notAMember } from './errors';
 import { Feed, type Outlet } from './feed';
+import type { Commit } from './journal';
 import { findMember } from './members';
 import { createOpQueue, type Job, type Submit } from './op-queue';
 import { readColumnTypes } from './row-sql';
@@ -88,7 +89,7 @@ export async function createStores({ pool, listen }: Database, now: () => number
   function storeFor(storeId: string): OpenStore {
     const known = open.get(storeId);
     if (known) return known;
-    const turns = new Turns(storeId, { pool, save, now }, (snapshot, commit) => {
+    function announce(snapshot: Snapshot, commit: Commit): void {
       const { entries } = commit;
       if (entries.some(({ table }) => table === 'memberships')) knownMembers.clear();
       feed.publish(snapshot, commit);
@@ -107,7 +108,12 @@ export async function createStores({ pool, listen }: Database, now: () => number
           report(error);
         }
       }
-    });
+    }
+    const turns = new Turns(
+      storeId,
+      { pool, save, now },
+      { announce, foresee: (...coming) => feed.prepare(...coming) },
+    );
     const feed: Feed = new Feed(turns, now);
     const store = { turns, feed, submit: createOpQueue(turns, report) };
     open.set(storeId, store);

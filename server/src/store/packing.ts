@@ -25,10 +25,13 @@ const PLAIN_ENDING = packEnding(NO_OUTCOMES);
 /** Packs one commit's deltas. They leave out the socket's own cursor, so each share of rows is compressed once. */
 export function createDeltaPacker(cursor: Instant, now: Instant): (lists: Lists) => Uint8Array {
   const opening = `{"type":"delta","updatedAt":"${cursor}","serverTime":"${now}",`;
-  const beginnings = new Map<string, Uint8Array>();
+  const shares = new Map<string, { beginning: Uint8Array; plain: Uint8Array }>();
   return ([rows, outcomes]) => {
-    const beginning = beginnings.get(rows) ?? deflateRawSync(opening + rows, BEGINNING);
-    beginnings.set(rows, beginning);
-    return Buffer.concat([beginning, outcomes === NO_OUTCOMES ? PLAIN_ENDING : packEnding(outcomes)]);
+    let share = shares.get(rows);
+    if (!share) {
+      const beginning = deflateRawSync(opening + rows, BEGINNING);
+      shares.set(rows, (share = { beginning, plain: Buffer.concat([beginning, PLAIN_ENDING]) }));
+    }
+    return outcomes === NO_OUTCOMES ? share.plain : Buffer.concat([share.beginning, packEnding(outcomes)]);
   };
 }

@@ -1,43 +1,9 @@
 import { cursorSchema, idField, PACKED, PING_MS, SOCKET_SIGNED_OUT } from '@sro/domain';
-import type { Socket } from 'node:net';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { identify } from '../http/access';
 import { defineSocket, type Route } from '../http/route';
-import type { Outlet } from './feed';
-
-/** How far a socket may fall behind, beyond its largest frame, before it is dropped. It catches up on return. */
-const BACKLOG_BYTES = 512 * 1024;
-
-/** A frame that follows another this closely waits as long for company, so that a burst takes few packets. */
-const BURST_MS = 10;
-
-function outletOf(socket: WebSocket, connection: Socket, packed: boolean): Outlet {
-  let sentAt = -Infinity;
-  function release(): void {
-    sentAt = performance.now();
-    connection.uncork();
-  }
-
-  let largest = 0;
-  return {
-    packed,
-    send(frame) {
-      if (socket.bufferedAmount > BACKLOG_BYTES + largest) return socket.terminate();
-      largest = Math.max(largest, frame.length);
-      if (!connection.writableCorked) {
-        const now = performance.now();
-        if (now - sentAt < BURST_MS) {
-          connection.cork();
-          setTimeout(release, BURST_MS);
-        }
-        sentAt = now;
-      }
-      socket.send(frame);
-    },
-    close: (code) => socket.close(code),
-  };
-}
+import { outletOf } from './outlet';
 
 /** A phone that left the Wi-Fi sends no close, so a socket that answers no ping is ended. */
 function endWhenSilent(socket: WebSocket): void {

@@ -1,4 +1,4 @@
-import { intent, parseOp } from '@sro/domain';
+import { createUnpacker, intent, parseOp } from '@sro/domain';
 import { randomUUID as id } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createStores } from '.';
@@ -24,7 +24,7 @@ async function setUp() {
     intent('assignments', 'override', { id: venue.stayId, amount, previous, reason: 'Agreed' });
   const amount = async () =>
     (await rowsOf(venue.owner, 'assignments')).find((stay) => stay.id === venue.stayId).overrideAmount;
-  return { ...venue, submit, override, amount };
+  return { ...venue, deaf, submit, override, amount };
 }
 
 test('an op that stale rows would allow is refused', async () => {
@@ -32,6 +32,19 @@ test('an op that stale rows would allow is refused', async () => {
   await owner.send(override(1000, null));
   expect(await submit(override(2000, null))).toMatchObject({ ok: false, code: 'override_changed' });
   expect(await amount()).toBe(1000);
+});
+
+test('frames packed for a commit that fails are never sent', async () => {
+  const { deaf, owner, submit, override } = await setUp();
+  const [frames, unpack] = [[], createUnpacker()];
+  deaf.subscribe(owner, {}, { packed: true, send: (bytes) => frames.push(unpack(bytes)), close() {} });
+  await expect.poll(() => frames).toHaveLength(1);
+  await owner.send(override(1000, null));
+  await submit(override(2000, null));
+  const stays = frames
+    .slice(1)
+    .flatMap(({ changes }) => changes.filter(({ table }) => table === 'assignments'));
+  expect(stays.map(({ row }) => row.overrideAmount)).toEqual([1000]);
 });
 
 test('an op that stale rows would refuse is taken', async () => {

@@ -1,5 +1,6 @@
 import { journalOf, windowAt, type Instant, type Window } from '@sro/domain';
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
 import { isOutage } from '../database/outage';
 import { notAMember } from './errors';
@@ -17,8 +18,12 @@ export interface TurnServices {
   now(): number;
 }
 
-/** Hears of every commit, this process's or another's, once it is durable and in the snapshot. */
-export type Announce = (snapshot: Snapshot, commit: Commit) => void;
+export interface Watcher {
+  /** Hears of a commit while the database is at work on it. It may yet fail, so nobody may be told. */
+  foresee(snapshot: Snapshot, commit: Commit, clock: Instant): void;
+  /** Hears of every commit, this process's or another's, once it is durable and in the snapshot. */
+  announce(snapshot: Snapshot, commit: Commit): void;
+}
 
 /** Only a transaction that holds the store's lock sees the database as memory has it. */
 const UNLOCKED: Connection = { query: () => Promise.reject(new Error("This needs the store's lock.")) };
@@ -36,7 +41,7 @@ export class Turns {
   constructor(
     readonly storeId: string,
     private readonly services: TurnServices,
-    private readonly announce: Announce,
+    private readonly watcher: Watcher,
   ) {}
 
   /** Runs the task after those before it. The reads and writes below may be called only from inside a task. */
@@ -114,8 +119,11 @@ export class Turns {
     const entries = await writing.resolve(() => journalOf(snapshot.rows, draft, base));
     const commit = { entries, receipts };
     if (moved) await connection.query('delete from store_journal where store_id = $1', [storeId]);
-    if (await this.services.save(to, { storeId, base, head, commit, changes, audit }))
-      return { head, commit };
+    const [isSaved] = await Promise.all([
+      this.services.save(to, { storeId, base, head, commit, changes, audit }),
+      setImmediate().then(() => this.watcher.foresee(snapshot, commit, stamp)),
+    ]);
+    if (isSaved) return { head, commit };
     throw new Error('The store has changed since it was read.');
   }
 
@@ -125,7 +133,7 @@ export class Turns {
 
   private advance(snapshot: Snapshot, head: Head, commit: Commit): void {
     snapshot.advance(head, commit.entries);
-    this.announce(snapshot, commit);
+    this.watcher.announce(snapshot, commit);
   }
 
   /** Brings memory to the head: through the journal where it reaches, and by loading afresh where not. */
@@ -142,7 +150,7 @@ export class Turns {
     const snapshot = new Snapshot(head, await Mirror.load(connection, this.storeId, head.today));
     this.snapshot = snapshot;
     this.loadedEpoch = head.epoch;
-    if (!follows) this.announce(snapshot, { entries: [], receipts: [], gap: true });
+    if (!follows) this.watcher.announce(snapshot, { entries: [], receipts: [], gap: true });
     return snapshot;
   }
 
