@@ -1,10 +1,13 @@
 import { formatWon, type BusinessDate, type Settlement, type SettlementLine } from '@sro/domain';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Card, EmptyState, ListRow, Segmented, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { GROUPINGS, staysOfLine, teamsWorked, type Grouping } from '@/lib/settlement/day';
 import { useRows } from '@/lib/store';
 import { LineSheet } from './line-sheet';
+
+/** More than a screen holds. The rest are drawn once these show. */
+const FIRST_LINES = 24;
 
 /** A day's totals by staff, team or room. A line opens its stays. */
 export function Breakdown({ date, totals }: { date: BusinessDate; totals: Settlement }): ReactNode {
@@ -12,7 +15,7 @@ export function Breakdown({ date, totals }: { date: BusinessDate; totals: Settle
   const [grouping, setGrouping] = useState<Grouping>('byStaff');
   const [open, setOpen] = useState<SettlementLine | null>(null);
   const teams = useRows((rows) => teamsWorked(rows, date));
-  const lines = totals[grouping];
+  const lines = totals[grouping].slice(0, useDeferredValue(Infinity, FIRST_LINES));
 
   const titleOf = ({ id, name }: SettlementLine) => {
     if (grouping === 'byRoom') return t('settlement.room', { room: name });
