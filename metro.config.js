@@ -2,6 +2,7 @@ const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { startingLate } = require('./scripts/lib/late-start.cjs');
 const { keepingSideEffects } = require('./scripts/lib/side-effects.cjs');
 const { writeSlimCopies } = require('./scripts/lib/trim/slim-copies.cjs');
 const { isUnused } = require('./scripts/lib/trim/unused-parts.cjs');
@@ -29,7 +30,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 config.transformer.minifierPath = require.resolve('./scripts/lib/trim/minifier.cjs');
-config.serializer.customSerializer = keepingSideEffects(config.serializer.customSerializer);
+config.serializer.customSerializer = startingLate(keepingSideEffects(config.serializer.customSerializer));
 
 // Every checkout on a machine shares Metro's cache. Its key covers a file's path and content, but not
 // Babel's set-up nor the app config, which Babel writes into expo-constants on the web.

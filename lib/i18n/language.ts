@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { observable } from '@/lib/observable';
+import { deviceLanguages } from '@/lib/platform/languages';
 import { i18n, LANGUAGES, type Language } from './index';
 
 export type LanguageSetting = Language | 'device';
@@ -12,11 +12,7 @@ export const languageSetting = observable<LanguageSetting>('device');
 const known = (code: string | null) => LANGUAGES.find((language) => language === code);
 
 function deviceLanguage(): Language {
-  return (
-    getLocales()
-      .map((locale) => known(locale.languageCode))
-      .find(Boolean) ?? 'en'
-  );
+  return deviceLanguages().map(known).find(Boolean) ?? 'en';
 }
 
 async function apply(setting: LanguageSetting): Promise<void> {

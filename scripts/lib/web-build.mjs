@@ -40,6 +40,16 @@ async function precompress(file) {
   await Promise.all([writeFile(`${file}.br`, brotli), writeFile(`${file}.gz`, gzip)]);
 }
 
+/** Fonts that are there before the first screen spare it a second layout. The script still comes first. */
+function preloadFonts(folder) {
+  const links = filesUnder(folder)
+    .filter((file) => file.endsWith('.ttf'))
+    .map((file) => path.relative(folder, file).replaceAll(path.sep, '/'))
+    .map((file) => `<link rel="preload" as="font" crossorigin fetchpriority="low" href="/${file}">`);
+  const page = path.join(folder, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${links.join('')}</body>`));
+}
+
 /** Two renames, so that a running server never serves half a build and a failed one changes nothing. */
 function swapIn(folder) {
   const previous = at('.cache/web-previous');
@@ -58,6 +68,7 @@ export function buildWeb({ quick = process.env.QUICK_BUILD === '1' } = {}) {
     const folder = at('.cache/web-next');
     await exportBundle('web', folder, quick ? { flags: ['--no-minify'] } : { env: TREE_SHAKING });
     rmSync(path.join(folder, 'metadata.json'), { force: true });
+    preloadFonts(folder);
     await writeServiceWorker(folder);
     const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
     if (!quick) await Promise.all(compressible.map(precompress));
