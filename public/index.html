@@ -27,6 +27,12 @@
         display: flex;
         flex: 1;
       }
+      /* React Native for Web makes a layer of every view and text, and each click is tested against all layers. */
+      #root [data-unlayered],
+      #root [data-unlayered] * {
+        position: static;
+        z-index: auto;
+      }
       /* With an animation ahead of it, Chromium moves a layer without sorting the page into layers again. */
       [data-own-layer] {
         animation: never-due 1s 1000000s;

@@ -7,13 +7,14 @@ import { useDesk, useSomebodyPicked } from '@/lib/board/desk';
 import { readyRoom } from '@/lib/board/plans';
 import { runPlan } from '@/lib/board/use-plan';
 import { useTranslation } from '@/lib/i18n';
+import { unlayered } from '@/lib/platform/desktop';
 import { useRows, useStore } from '@/lib/store';
 import { colors, radius, sizes, space } from '@/lib/theme';
 
 export function PartyLine({ party }: { party: PartyView }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.party}>
+    <View {...unlayered} style={styles.party}>
       <Text variant="caption" numberOfLines={1} style={styles.shrink}>
         {party.handler ?? t('board.noHandler')}
       </Text>
@@ -29,7 +30,7 @@ export function TotalLine({ card, lead }: { card: CardView; lead?: ReactNode }):
   const { me } = useStore();
   const label = t(me.role === 'team_lead' ? 'board.teamTotal' : 'board.roomTotal');
   return (
-    <View style={[styles.total, !lead && styles.wrapping]}>
+    <View {...unlayered} style={[styles.total, !lead && styles.wrapping]}>
       {lead}
       <Text variant="caption" numberOfLines={1} style={[styles.totalLabel, !!lead && styles.fill]}>
         {card.finished > 0 ? t('board.finished', { count: card.finished }) : lead ? '' : label}
@@ -54,7 +55,7 @@ export function StartOffer({ roomId }: { roomId: string }): ReactNode {
   const next = useRows((rows) => queueOrder(rows.held('queue_entries', 'status', 'waiting'))[0]);
   return (
     <>
-      <View style={styles.start}>
+      <View {...unlayered} style={styles.start}>
         <Text variant="heading" center>{`+ ${t('board.startRoom')}`}</Text>
       </View>
       {next && (

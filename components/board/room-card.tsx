@@ -5,7 +5,7 @@ import { cardOf } from '@/lib/board/cards';
 import { useDesk } from '@/lib/board/desk';
 import { chipHeightFor, METRICS, type Density } from '@/lib/board/grid';
 import { useTranslation } from '@/lib/i18n';
-import { rightClick } from '@/lib/platform/desktop';
+import { rightClick, unlayered } from '@/lib/platform/desktop';
 import { useLive, usePending } from '@/lib/store';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { PartyLine, ReadyButton, StartOffer, TargetRing, TotalLine } from './card-parts';
@@ -60,6 +60,7 @@ export const RoomCard = memo(function RoomCard({ roomId, density, height }: Room
           onPress={tap}
           onLongPress={openRoom}
           {...rightClick(openRoom)}
+          {...unlayered}
           style={styles.head}
         >
           <Text

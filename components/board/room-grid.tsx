@@ -56,6 +56,7 @@ export const RoomGrid = memo(function RoomGrid(props: RoomGridProps): ReactNode 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { padding: GRID_INSET },
-  line: { flexDirection: 'row' },
+  // With a transform, a browser moves a line without painting it again when a line above it grows.
+  line: { flexDirection: 'row', transform: [{ translateX: 0 }] },
   cell: { flex: 1, flexDirection: 'row' },
 });

@@ -6,7 +6,7 @@ import type { ChipView } from '@/lib/board/cards';
 import { useDesk } from '@/lib/board/desk';
 import type { Density } from '@/lib/board/grid';
 import { useTranslation } from '@/lib/i18n';
-import { rightClick } from '@/lib/platform/desktop';
+import { rightClick, unlayered } from '@/lib/platform/desktop';
 import { usePending } from '@/lib/store';
 import { colors, radius, space } from '@/lib/theme';
 
@@ -38,7 +38,7 @@ export const StayChip = memo(function StayChip({ roomId, chip, density, height }
       {...rightClick(openMenu)}
       style={[styles.chip, !stacked && styles.line, warning && styles.warning, { minHeight: height }]}
     >
-      <View style={[styles.line, !stacked && styles.fill]}>
+      <View {...unlayered} style={[styles.line, !stacked && styles.fill]}>
         <Text variant="strong" numberOfLines={1} style={[styles.name, size]}>
           {name}
         </Text>
@@ -46,7 +46,7 @@ export const StayChip = memo(function StayChip({ roomId, chip, density, height }
         {warning && <Icon name="bell" size={13} color="amberInk" />}
         {fixed && <Icon name="lock" size={13} />}
       </View>
-      <View style={[styles.line, styles.figures]}>
+      <View {...unlayered} style={[styles.line, styles.figures]}>
         <Text color={warning ? 'amberInk' : 'muted'} style={size}>
           {minutes}
         </Text>

@@ -4,7 +4,7 @@ import { Icon, Tap, Text } from '@/components/ui';
 import { useDesk, useIsPicked } from '@/lib/board/desk';
 import type { Waiter } from '@/lib/board/waiting';
 import { useTranslation } from '@/lib/i18n';
-import { scrollAxis } from '@/lib/platform/desktop';
+import { scrollAxis, unlayered } from '@/lib/platform/desktop';
 import { colors, radius, sizes, space } from '@/lib/theme';
 import { useDragging } from './drag';
 
@@ -71,6 +71,7 @@ export const WaiterPill = memo(function WaiterPill(props: WaiterPillProps): Reac
       onPointerDown={touch}
       onTouchStart={touch}
       onPress={tap}
+      {...unlayered}
       style={[shape, scrollAxis(place === 'strip' ? 'x' : 'y')]}
     >
       {content}

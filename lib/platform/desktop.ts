@@ -24,3 +24,6 @@ export function navigationKeys(_onKey: (key: string) => void): ViewProps {
 
 /** Props for a view that moves on every frame, so that a browser moves it without painting the page again. */
 export const ownLayer: ViewProps = {};
+
+/** Props for a view that is drawn by the hundred, and in which nothing is positioned. A browser gives it no layers. */
+export const unlayered: object = {};

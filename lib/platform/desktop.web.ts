@@ -15,8 +15,9 @@ export function scrollAxis(axis: 'x' | 'y'): ViewStyle {
   return { touchAction: `pan-${axis}` } as ViewStyle;
 }
 
-/** The rule for this is in public/index.html. */
+// The rules for these two are in public/index.html.
 export const ownLayer = { dataSet: { ownLayer: '' } } as ViewProps;
+export const unlayered: object = { dataSet: { unlayered: '' } };
 
 const inField = ({ target }: Event): boolean =>
   target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
