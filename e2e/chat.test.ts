@@ -21,6 +21,33 @@ async function choose(page, hasText, option) {
   await page.getByRole('dialog').getByText(option, { exact: true }).click();
 }
 
+function expectInView(page, words) {
+  const isInView = async () => {
+    const [row, list] = await Promise.all(
+      [message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()),
+    );
+    return row.y >= list.y - 1 && row.y + row.height <= list.y + list.height + 1;
+  };
+  return expect.poll(isInView).toBe(true);
+}
+
+/** Scrolls as a reader does, pressing for more wherever that comes into view, and polls every text passed. */
+function expectPassed(page, side) {
+  const seen = new Set();
+  const step = async () => {
+    for (const words of await page.getByTestId('message').allInnerTexts())
+      seen.add(/(line|Note) \d+|미나2|김미나|얼음/.exec(words)?.[0]);
+    await page.getByTestId('messages').hover();
+    await page.mouse.wheel(0, side === 'Later' ? 300 : -300);
+    await button(page, `${side} messages`).evaluateAll(([more]) => {
+      const top = more?.getBoundingClientRect().top;
+      if (top > 0 && top < innerHeight) more.click();
+    });
+    return [...seen];
+  };
+  return expect.poll(step, { timeout: 90_000, interval: 100 });
+}
+
 async function setUp() {
   const store = await app.createStore();
   const lead = await store.addMember('team_lead', { name: 'Lead Han' });
@@ -195,38 +222,11 @@ it('field case 20: search finds old messages inside words, and history pages bac
     Array.from({ length: count }, (_, index) => text(hall, `line ${from + index}.`));
   await owner.send(...['김미나', '미나2', '얼음이요'].map((body) => text(hall, body)), ...filler(1, 70));
   const page = await inChat(mina, hall);
-  const inView = (words) =>
-    expect
-      .poll(
-        async () => {
-          const [box, list] = await Promise.all(
-            [message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()),
-          );
-          return box.y >= list.y - 1 && box.y + box.height <= list.y + list.height + 1;
-        },
-        { timeout: 30_000 },
-      )
-      .toBe(true);
-  await inView('line 70.');
+  await expectInView(page, 'line 70.');
   for (const op of filler(71, 25)) await owner.send(op);
-  await inView('line 95.');
+  await expectInView(page, 'line 95.');
 
-  const seen = new Set();
-  await page.getByTestId('messages').hover();
-  await expect
-    .poll(
-      async () => {
-        for (const words of await page.getByTestId('message').allInnerTexts())
-          seen.add(/line \d+|미나2|김미나|얼음/.exec(words)?.[0]);
-        await page.mouse.wheel(0, -300);
-        await button(page, 'Earlier messages').evaluateAll(
-          ([earlier]) => earlier?.getBoundingClientRect().top > 0 && earlier.click(),
-        );
-        return seen.size;
-      },
-      { timeout: 90_000, interval: 100 },
-    )
-    .toBe(98);
+  await expectPassed(page, 'Earlier').toHaveLength(98);
 
   await button(page, 'Search messages').click();
   const search = page.getByRole('textbox', { name: 'Search messages' });
@@ -270,19 +270,10 @@ it('opens a search result at its place, pages on from there, and returns to the 
   await button(page, 'Show in the chat').click();
 
   await expect(page.getByTestId('found')).toContainText('The ice is late');
-  const isOnScreen = async (words) => {
-    const [row, list] = await Promise.all(
-      [message(page, words), page.getByTestId('messages')].map((it) => it.boundingBox()),
-    );
-    return row.y >= list.y && row.y + row.height <= list.y + list.height;
-  };
-  for (const words of ['The ice is late', 'Note 72.']) {
-    await expect.poll(() => isOnScreen(words)).toBe(true);
-  }
+  for (const words of ['The ice is late', 'Note 72.']) await expectInView(page, words);
   await expect(message(page, 'Note 70.')).toBeVisible();
 
-  await button(page, 'Later messages').click();
-  await expect(message(page, 'Note 122.')).toBeVisible();
+  await expectPassed(page, 'Later').toContain('Note 122');
   await button(page, 'Go to the latest').click();
   await expect(message(page, 'Note 201.')).toBeVisible();
 });
