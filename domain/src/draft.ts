@@ -27,7 +27,8 @@ export class Draft extends RowSet {
   }
 
   insert<T extends TableName>(table: T, fields: Omit<Row<T>, 'updatedAt'>): Row<T> {
-    const row = { ...fields, updatedAt: this.stamp } as Row<T>;
+    // A field added after a spread would give every row a hidden class of its own, and slow all that reads it.
+    const row = Object.assign({}, fields, { updatedAt: this.stamp }) as Row<T>;
     if (this.peek(table, row.id)) refuse('duplicate_id');
     this.write({ table, id: row.id, before: null, after: row });
     return row;
@@ -36,11 +37,14 @@ export class Draft extends RowSet {
   /** Undefined fields are left as they are, and a patch that changes nothing writes nothing. */
   update<T extends TableName>(table: T, id: string, patch: Patch<T>): Row<T> {
     const before = this.need(table, id);
-    const differing = Object.entries(patch).filter(
-      ([field, value]) => value !== undefined && value !== (before as Record<string, unknown>)[field],
-    );
-    if (differing.length === 0) return before;
-    const after: Row<T> = { ...before, ...Object.fromEntries(differing), updatedAt: this.stamp };
+    let after = before;
+    for (const field in patch) {
+      const value = patch[field as keyof Patch<T>];
+      if (value === undefined || value === before[field as keyof Row<T>]) continue;
+      if (after === before) after = { ...before, updatedAt: this.stamp };
+      (after as Record<string, unknown>)[field] = value;
+    }
+    if (after === before) return before;
     this.write({ table, id, before, after });
     return after;
   }

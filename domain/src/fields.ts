@@ -56,9 +56,11 @@ export const wonField = z.int().min(0).max(MAX_WON);
 export const headcountField = z.int().min(1).max(50);
 export const startHourField = z.int().min(0).max(23);
 
+const STORED_FORM = /\.\d{3}Z$/;
+
 export const instantField = z.iso
   .datetime({ offset: true, abort: true, error: 'bad_time' })
-  .overwrite((text) => new Date(text).toISOString())
+  .overwrite((text) => (STORED_FORM.test(text) ? text : new Date(text).toISOString()))
   .refine((text) => text >= EARLIEST_YEAR, 'bad_time');
 
 export const dateField = z.iso

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createDice } from './dice';
 import { ROLES } from './fields';
-import { changeOf, foldJournal, stateAccess, stateOf, type JournalEntry } from './journal';
+import { changeOf, concernedBy, foldJournal, stateAccess, stateOf, type JournalEntry } from './journal';
 import { ACTION_LIST } from './ops';
 import type { Membership } from './tables';
 import { randomActionName, randomIntent, World } from './testing';
@@ -42,7 +42,7 @@ test('for every action and role, the old state plus the delta equals a fresh sta
       for (const member of members()) {
         const old = devices.get(member.id)!;
         const fresh = deviceOf(world, member);
-        old.missed.push(...entries);
+        if (entries.flatMap(concernedBy).some((tag) => old.viewer.tags.has(tag))) old.missed.push(...entries);
         if (old.scope === fresh.scope) {
           // Some devices miss a few commits, so that folded deltas are tried too.
           if (dice.chance(0.3)) continue;

@@ -5,6 +5,7 @@ import {
   accessOf,
   affectedBy,
   audienceOf,
+  hasSameLinks,
   project,
   visibleRow,
   type Access,
@@ -52,8 +53,9 @@ export function journalOf(before: Rows, after: Draft, window: Window): JournalEn
     if (old === row && sameAudience(was, current ? audience : null)) return;
     const kind = old === row ? 'readers' : old ? 'changed' : 'created';
     entries.push({ table, id, row, kind, was, audience, current });
-    if (old && old !== row) waiting.push(...affectedBy(before, table, old, true));
-    if (row) waiting.push(...affectedBy(after, table, row, old !== row));
+    if (old && row && hasSameLinks(table, old, row)) return;
+    if (old && old !== row) waiting.push(...affectedBy(before, table, old));
+    if (row) waiting.push(...affectedBy(after, table, row));
   }
 
   for (const change of changes) consider(change.table, change.id, change.before, change.after);
@@ -64,6 +66,18 @@ export function journalOf(before: Rows, after: Draft, window: Window): JournalEn
     if (row) consider(table, id, row, row);
   }
   return entries;
+}
+
+function differing(a: string[] = [], b: string[] = []): string[] {
+  const rest = new Set(a);
+  return [...b.filter((tag) => !rest.delete(tag)), ...rest];
+}
+
+/** The entry says nothing to a viewer who carries none of these tags. */
+export function concernedBy({ kind, was, audience, current }: JournalEntry): string[] {
+  if (kind === 'readers' && was && current)
+    return differing(was.full, audience.full).concat(differing(was.brief, audience.brief));
+  return audience.full.concat(audience.brief ?? [], was?.full ?? [], was?.brief ?? []);
 }
 
 /** Several commits' entries, oldest first, as one entry for each row. */

@@ -109,15 +109,12 @@ export class RowSet implements Rows {
     return index.get(key)?.values();
   }
 
-  private merge<T extends TableName>(
-    table: T,
-    under: Row<T>[] = [],
-    own: Iterable<Row | null> = [],
-  ): Row<T>[] {
-    const shelf = this.shelves.get(table);
-    if (!shelf) return under;
-    const rows = under.filter((row) => !shelf.rows.has(row.id));
-    for (const row of own) if (row) rows.push(row as Row<T>);
+  private merge<T extends TableName>(table: T, under?: Row<T>[], own?: Iterable<Row | null>): Row<T>[] {
+    if (!under) return own ? (Array.from(own) as Row<T>[]) : [];
+    const written = this.shelves.get(table)?.rows;
+    if (!written) return under;
+    const rows = under.filter((row) => !written.has(row.id));
+    if (own) for (const row of own) if (row) rows.push(row as Row<T>);
     return rows;
   }
 }

@@ -59,8 +59,8 @@ interface Readers<T extends TableName> {
   brief?: Field<T>[];
   /** The rows whose audience, or place in the window, can depend on this one. */
   affects?(row: Row<T>, rows: Rows): RowRef[];
-  /** Those rows depend on this one's fields alone, so new readers of it leave them as they are. */
-  onlyByFields?: true;
+  /** Where given, those rows depend on these fields of this one and on nothing else about it. */
+  links?: Field<T>[];
 }
 
 /** In order and each once, so that equal audiences are equal lists. */
@@ -131,8 +131,11 @@ const READERS: { [T in TableName]: Readers<T> } = {
     },
     brief: ['roomId', 'businessDate'],
     affects: (session, rows) =>
-      rows.by('assignments', 'sessionId', session.id).map(({ id }) => ({ table: 'assignments', id })),
-    onlyByFields: true,
+      rows.by('assignments', 'sessionId', session.id).flatMap((stay): RowRef[] => [
+        { table: 'assignments', id: stay.id },
+        { table: 'staff_profiles', id: stay.staffProfileId },
+      ]),
+    links: ['handlerMembershipId', 'businessDate', 'checkOutAt'],
   },
   assignments: {
     audience: (stay, rows) => ({
@@ -147,6 +150,7 @@ const READERS: { [T in TableName]: Readers<T> } = {
       { table: 'room_sessions', id: stay.sessionId },
       { table: 'staff_profiles', id: stay.staffProfileId },
     ],
+    links: ['sessionId', 'staffProfileId', 'teamId', 'businessDate'],
   },
   chat_rooms: {
     audience: (room) => ({ full: tag('chat', room.id) }),
@@ -201,14 +205,12 @@ export function audienceOf<T extends TableName>(rows: Rows, window: Window, tabl
   return READERS[table].audience(row, rows, window);
 }
 
-export function affectedBy<T extends TableName>(
-  rows: Rows,
-  table: T,
-  row: Row<T>,
-  changed: boolean,
-): RowRef[] {
-  const { affects, onlyByFields } = READERS[table];
-  return affects && (changed || !onlyByFields) ? affects(row, rows) : [];
+export function affectedBy<T extends TableName>(rows: Rows, table: T, row: Row<T>): RowRef[] {
+  return READERS[table].affects?.(row, rows) ?? [];
+}
+
+export function hasSameLinks<T extends TableName>(table: T, a: Row<T>, b: Row<T>): boolean {
+  return READERS[table].links?.every((field) => a[field] === b[field]) ?? false;
 }
 
 export function accessOf(viewer: Viewer, audience: Audience | null): Access {

@@ -20,6 +20,8 @@ const ROLES: Role[] = ['manager', 'manager', 'team_lead', 'sales', 'staff', 'sta
 /** Short blocks, so that a few minutes give amounts worth comparing. */
 const RATE = { name: 'Sample', blockMinutes: 2, pricePerBlock: 50_000, graceMinutes: 0, minimumBlocks: 1 };
 
+const LATEST_TIMER_MS = 5000;
+
 /** One store on the real op engine and database. */
 export class Venue {
   stores!: Stores;
@@ -43,7 +45,14 @@ export class Venue {
   async restart(): Promise<void> {
     for (const cut of [...this.sockets]) cut();
     await this.stores?.close();
-    this.stores = await createStores({ ...this.database, listen: async () => {} }, () => this.time.now);
+    const { database, time, dice } = this;
+    // The server's timers run late, so that frames often hold several commits.
+    const after = (ms: number, task: () => void): unknown =>
+      time.after(dice.between(ms, LATEST_TIMER_MS), () => {
+        task();
+        return this.settle();
+      });
+    this.stores = await createStores({ ...database, listen: async () => {} }, () => time.now, after);
     this.stores.onCommit(({ entries }) => {
       for (const { table, id, row } of entries) this.committed.put(table, id, row);
     });

@@ -40,7 +40,7 @@ function needOpenStay(draft: Draft, id: string): Assignment {
 /** A named version is taken even if it has been replaced since: it is what the device showed. */
 function pricingFor(draft: Draft, person: StaffProfile, rateTableId: string | null | undefined): Pricing {
   const rate = rateTableId ? draft.need('rate_tables', rateTableId) : defaultRateOf(draft, person);
-  return rate ? { ...termsOf(rate), rateTableId: rate.id } : refuse('no_rate');
+  return rate ? { rateTableId: rate.id, ...termsOf(rate) } : refuse('no_rate');
 }
 
 function addStay(
@@ -48,12 +48,14 @@ function addStay(
   id: string,
   session: RoomSession,
   person: StaffProfile,
-  fields: Pricing & Span,
+  pricing: Pricing,
+  span: Span,
 ): void {
-  requireNoOverlap(draft, person.id, fields);
+  requireNoOverlap(draft, person.id, span);
   draft.insert('assignments', {
-    ...fields,
     id,
+    ...pricing,
+    ...span,
     sessionId: session.id,
     staffProfileId: person.id,
     teamId: person.teamId,
@@ -84,7 +86,7 @@ export const assignments = {
       const person = draft.need('staff_profiles', op.staffProfileId);
       requireWaiting(draft, person);
       const span = { startAt: tappedStart(draft, person.id, at), endAt: null };
-      addStay(draft, op.id, session, person, { ...pricingFor(draft, person, op.rateTableId), ...span });
+      addStay(draft, op.id, session, person, pricingFor(draft, person, op.rateTableId), span);
     },
   }),
 
@@ -95,7 +97,7 @@ export const assignments = {
       const session = needSession(draft, op.sessionId);
       const person = draft.need('staff_profiles', op.staffProfileId);
       const span = typedSpan(op.startAt, op.endAt, now);
-      addStay(draft, op.id, session, person, { ...pricingFor(draft, person, op.rateTableId), ...span });
+      addStay(draft, op.id, session, person, pricingFor(draft, person, op.rateTableId), span);
     },
   }),
 
@@ -111,8 +113,8 @@ export const assignments = {
       }
       const movedAt = tappedEnd(stay.startAt, at);
       updateStay(draft, stay.id, { endAt: movedAt });
-      const pricing = { ...termsOf(stay), rateTableId: stay.rateTableId };
-      addStay(draft, op.newId, session, person, { ...pricing, startAt: movedAt, endAt: null });
+      const pricing = { rateTableId: stay.rateTableId, ...termsOf(stay) };
+      addStay(draft, op.newId, session, person, pricing, { startAt: movedAt, endAt: null });
     },
   }),
 

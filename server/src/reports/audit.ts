@@ -69,7 +69,9 @@ export async function auditPage(db: Kysely<Schema>, filter: AuditFilter): Promis
     select * from audit_entries where store_id = ${filter.storeId} and id = any(array(${newestIds(filter)}))
     order by at desc, id desc
   `.execute(db);
-  const rows = found.rows.slice(0, AUDIT_PAGE);
+  const rows = found.rows
+    .slice(0, AUDIT_PAGE)
+    .map((row) => ({ ...row, before: row.before && { ...row.after, ...row.before } }));
   const next = found.rows.length > AUDIT_PAGE ? String(rows.at(-1)?.id) : null;
   return { rows, next, sessionRooms: await roomsOfSessions(db, filter.storeId, rows) };
 }

@@ -13,7 +13,7 @@ import {
   type Outcome,
   type Viewer,
 } from '@sro/domain';
-import { commitAt, readJournal, tagsOf, type Commit } from './journal';
+import { commitAt, readJournal, type Commit } from './journal';
 import { outcomeOf, outcomesSince } from './receipts';
 import type { Connection } from './row-sql';
 import type { Reader, Snapshot } from './snapshot';
@@ -30,10 +30,14 @@ export function createCutter(
   cursor: Instant,
 ): (viewer: Viewer) => Lists | undefined {
   const rows = foldJournal(entries).map((entry) => ({ entry, json: {} as Partial<Record<Access, string>> }));
-  const named = tagsOf({ entries, receipts: [] });
-  const authors = [
-    ...new Set(entries.flatMap(({ was, audience }) => [was?.author ?? '', audience.author ?? ''])),
-  ];
+  const named = new Set<string | undefined>();
+  for (const { entry } of rows) {
+    for (const audience of [entry.was, entry.audience]) {
+      named.add(audience?.author);
+      for (const tag of audience?.full ?? []) named.add(tag);
+      for (const tag of audience?.brief ?? []) named.add(tag);
+    }
+  }
   const shares = new Map<string, string>();
   const outcomes = new Map<string, Outcome[]>();
   for (const receipt of receipts) {
@@ -57,10 +61,9 @@ export function createCutter(
 
   return (viewer) => {
     // Viewers get the same rows if they agree on every tag and author that the commit names.
-    const kind = [
-      ...named.filter((tag) => viewer.tags.has(tag)),
-      ...authors.filter((author) => viewer.blocked.has(author)),
-    ].join();
+    let kind = '';
+    for (const tag of viewer.tags) if (named.has(tag)) kind += tag;
+    for (const author of viewer.blocked) if (named.has(author)) kind += author;
     const share = shares.get(kind) ?? cut(viewer);
     shares.set(kind, share);
     const own = outcomes.get(viewer.member.id);

@@ -8,12 +8,20 @@ import {
 } from '@sro/domain';
 import { deltaSince } from './deltas';
 import { createFrames, type Frames } from './frames';
-import type { Commit } from './journal';
+import { asOne, type Commit } from './journal';
 import { pack } from './packing';
 import type { Snapshot } from './snapshot';
 import type { Turns } from './turns';
 
 const TRY_AGAIN_LATER = 1013;
+
+/** Commits that follow a frame this closely wait, and go out together as the next one. */
+const BURST_MS = 6;
+
+export interface FeedClock {
+  now(): number;
+  after(ms: number, task: () => void): unknown;
+}
 
 /** One socket, as the feed sees it. */
 export interface Outlet {
@@ -39,11 +47,13 @@ interface Subscriber extends Cursor {
 /** Sends each of a store's sockets its own share of every commit, as an unbroken chain of deltas. */
 export class Feed {
   private readonly subscribers = new Set<Subscriber>();
-  private readonly prepared = new WeakMap<Commit, Frames>();
+  private readonly unsent: Commit[] = [];
+  private prepared: { commit: Commit; frames: Frames } | undefined;
+  private isGathering = false;
 
   constructor(
     private readonly turns: Turns,
-    private readonly now: () => number,
+    private readonly time: FeedClock,
   ) {}
 
   get size(): number {
@@ -60,19 +70,54 @@ export class Feed {
 
   /** Packs the frames of a commit that is on its way to the disk, so that publishing has only to send them. */
   prepare(snapshot: Snapshot, commit: Commit, clock: Instant): void {
-    if (this.subscribers.size === 0) return;
-    const frames = createFrames(commit, clock, toInstant(this.now()));
-    this.prepared.set(commit, frames);
+    if (this.subscribers.size === 0 || this.isGathering) return;
+    const frames = createFrames(commit, clock, toInstant(this.time.now()));
+    this.prepared = { commit, frames };
     for (const { membershipId, outlet } of this.subscribers) {
       const reader = outlet.packed && snapshot.reader(membershipId);
       if (reader) frames.packed(reader);
     }
   }
 
-  publish(snapshot: Snapshot, commit: Commit): void {
+  publish(commit: Commit): void {
     if (this.subscribers.size === 0) return;
+    this.unsent.push(commit);
+    if (!this.isGathering) this.sendAndGather();
+  }
+
+  notify(membershipId: string, notice: Notice): void {
+    const frame: Frame = { type: 'notify', ...notice };
+    // The message comes before the notice of it.
+    this.flush();
+    for (const subscriber of this.subscribers) {
+      if (subscriber.settled && subscriber.membershipId === membershipId)
+        send(subscriber.outlet, JSON.stringify(frame));
+    }
+  }
+
+  ping(): void {
+    const serverTime = toInstant(this.time.now());
+    for (const { outlet, since, behind } of this.subscribers) {
+      if (!behind && since)
+        send(outlet, JSON.stringify({ type: 'ping', updatedAt: since, serverTime } satisfies Frame));
+    }
+  }
+
+  private sendAndGather(): void {
+    this.isGathering = this.unsent.length > 0;
+    this.flush();
+    if (this.isGathering) this.time.after(BURST_MS, () => this.sendAndGather());
+  }
+
+  private flush(): void {
+    const { prepared } = this;
+    const { snapshot } = this.turns;
+    if (!snapshot || this.unsent.length === 0) return;
+    const commit = asOne(this.unsent.splice(0));
     const { clock } = snapshot.head;
-    const frames = this.prepared.get(commit) ?? createFrames(commit, clock, toInstant(this.now()));
+    const frames =
+      prepared?.commit === commit ? prepared.frames : createFrames(commit, clock, toInstant(this.time.now()));
+    this.prepared = undefined;
     for (const subscriber of this.subscribers) {
       if (subscriber.behind) continue;
       const reader = snapshot.reader(subscriber.membershipId);
@@ -88,29 +133,14 @@ export class Feed {
     }
   }
 
-  notify(membershipId: string, notice: Notice): void {
-    const frame: Frame = { type: 'notify', ...notice };
-    for (const subscriber of this.subscribers) {
-      if (subscriber.settled && subscriber.membershipId === membershipId)
-        send(subscriber.outlet, JSON.stringify(frame));
-    }
-  }
-
-  ping(): void {
-    const serverTime = toInstant(this.now());
-    for (const { outlet, since, behind } of this.subscribers) {
-      if (!behind && since)
-        send(outlet, JSON.stringify({ type: 'ping', updatedAt: since, serverTime } satisfies Frame));
-    }
-  }
-
   private drop(subscriber: Subscriber, code: number): void {
     this.subscribers.delete(subscriber);
     subscriber.outlet.close(code);
   }
 
   private catchUp(subscriber: Subscriber): void {
-    const { turns, now } = this;
+    const { turns } = this;
+    const { now } = this.time;
     subscriber.behind = true;
     const task = async (): Promise<void> => {
       if (!this.subscribers.has(subscriber)) return;
@@ -125,6 +155,8 @@ export class Feed {
         return { members, since: snapshot.head.clock, scope: reader.scope };
       });
       if (!next) return this.drop(subscriber, SOCKET_NOT_A_MEMBER);
+      // Its delta holds the commits that the others are still to get.
+      this.flush();
       Object.assign(subscriber, { since: next.since, scope: next.scope, behind: false, settled: true });
       send(subscriber.outlet, `{"type":"delta",${next.members}}`);
     };

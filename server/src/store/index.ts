@@ -13,7 +13,7 @@ import type { Database } from '../database';
 import { isOutage } from '../database/outage';
 import { deltaSince } from './deltas';
 import { notAMember } from './errors';
-import { Feed, type Outlet } from './feed';
+import { Feed, type FeedClock, type Outlet } from './feed';
 import type { Commit } from './journal';
 import { findMember } from './members';
 import { createOpQueue, type Job, type Submit } from './op-queue';
@@ -79,7 +79,11 @@ function report(error: unknown): void {
   if (!isOutage(error)) console.error(error);
 }
 
-export async function createStores({ pool, listen }: Database, now: () => number): Promise<Stores> {
+export async function createStores(
+  { pool, listen }: Database,
+  now: () => number,
+  after: FeedClock['after'] = (ms, task) => setTimeout(task, ms),
+): Promise<Stores> {
   const save = createSave(await readColumnTypes(pool));
   const open = new Map<string, OpenStore>();
   const listeners: ((event: CommitEvent) => void)[] = [];
@@ -92,7 +96,7 @@ export async function createStores({ pool, listen }: Database, now: () => number
     function announce(snapshot: Snapshot, commit: Commit): void {
       const { entries } = commit;
       if (entries.some(({ table }) => table === 'memberships')) knownMembers.clear();
-      feed.publish(snapshot, commit);
+      feed.publish(commit);
       const event: CommitEvent = {
         storeId,
         entries,
@@ -114,7 +118,7 @@ export async function createStores({ pool, listen }: Database, now: () => number
       { pool, save, now },
       { announce, foresee: (...coming) => feed.prepare(...coming) },
     );
-    const feed: Feed = new Feed(turns, now);
+    const feed: Feed = new Feed(turns, { now, after });
     const store = { turns, feed, submit: createOpQueue(turns, report) };
     open.set(storeId, store);
     return store;

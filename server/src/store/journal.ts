@@ -1,4 +1,4 @@
-import type { Instant, JournalEntry, Viewer } from '@sro/domain';
+import { concernedBy, type Instant, type JournalEntry, type Viewer } from '@sro/domain';
 import type { ReceiptRow } from './receipts';
 import type { Connection } from './row-sql';
 
@@ -7,17 +7,24 @@ export interface Commit {
   entries: JournalEntry[];
   receipts: ReceiptRow[];
   /** In memory only: commits were missed, and every reader must be caught up from its own cursor. */
-  gap?: true;
+  gap?: boolean;
 }
 
 /** Whom the commit can concern, so that a phone's catch-up reads only its own part of the night. */
 export function tagsOf({ entries, receipts }: Commit): string[] {
   const tags = new Set(receipts.map((receipt) => receipt.membershipId));
-  for (const { was, audience } of entries) {
-    for (const list of [was?.full, was?.brief, audience.full, audience.brief])
-      list?.forEach((tag) => tags.add(tag));
-  }
+  for (const entry of entries) for (const tag of concernedBy(entry)) tags.add(tag);
   return [...tags];
+}
+
+/** Commits that follow each other, oldest first. */
+export function asOne(commits: Commit[]): Commit {
+  if (commits.length === 1) return commits[0] as Commit;
+  return {
+    entries: commits.flatMap((commit) => commit.entries),
+    receipts: commits.flatMap((commit) => commit.receipts),
+    gap: commits.some((commit) => commit.gap),
+  };
 }
 
 /** The commits after `since` as one, oldest first; with a viewer, only those that can concern them. */
@@ -32,11 +39,7 @@ export async function readJournal(
      where store_id = $1 and updated_at > $2 and ($3::text[] is null or tags && $3) order by updated_at`,
     [storeId, since, viewer ? [...viewer.tags, viewer.member.id] : null],
   );
-  const commits = rows.map(({ body }) => JSON.parse(body) as Commit);
-  return {
-    entries: commits.flatMap((commit) => commit.entries),
-    receipts: commits.flatMap((commit) => commit.receipts),
-  };
+  return asOne(rows.map(({ body }) => JSON.parse(body) as Commit));
 }
 
 /** The stamp of the journal's last commit at or before `at`, if it reaches back that far. */

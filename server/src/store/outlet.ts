@@ -5,9 +5,6 @@ import type { Outlet } from './feed';
 /** How far a socket may fall behind, beyond its largest frame, before it is dropped. It catches up on return. */
 const BACKLOG_BYTES = 512 * 1024;
 
-/** A frame that follows another this closely waits as long for company, so that a burst takes few packets. */
-const BURST_MS = 5;
-
 const BINARY = { fin: true, opcode: 2 };
 // The library exports its framer, and its types leave it out.
 const { Sender } = ws as unknown as { Sender: { frame(data: Uint8Array, options: object): Uint8Array[] } };
@@ -21,12 +18,6 @@ function messageOf(frame: Uint8Array): Buffer {
 }
 
 export function outletOf(socket: ws.WebSocket, connection: Socket, packed: boolean): Outlet {
-  let sentAt = -Infinity;
-  function release(): void {
-    sentAt = performance.now();
-    connection.uncork();
-  }
-
   let largest = 0;
   return {
     packed,
@@ -34,14 +25,6 @@ export function outletOf(socket: ws.WebSocket, connection: Socket, packed: boole
       if (socket.readyState !== socket.OPEN) return;
       if (connection.writableLength > BACKLOG_BYTES + largest) return socket.terminate();
       largest = Math.max(largest, frame.length);
-      if (!connection.writableCorked) {
-        const now = performance.now();
-        if (now - sentAt < BURST_MS) {
-          connection.cork();
-          setTimeout(release, BURST_MS);
-        }
-        sentAt = now;
-      }
       if (typeof frame === 'string') socket.send(frame);
       else connection.write(messageOf(frame));
     },

@@ -18,13 +18,14 @@ import { socketRoute } from './socket';
 
 /** Outcomes in the order of the ops. A malformed op is refused without a receipt and holds up no other. */
 export async function submitOps(stores: Stores, member: Membership, ops: WireOp[]): Promise<Outcome[]> {
-  const parsed = ops.map((op) => ({ clientId: op.clientId, ...parseOp(op) }));
-  const jobs = parsed.flatMap((each) => (each.ok ? [each.op] : []));
+  const parsed = ops.map(parseOp);
+  const jobs = parsed.filter((each) => each.ok).map(({ op }) => op);
   const outcomes = await stores.submit(member, jobs);
   let next = 0;
-  return parsed.map((each) =>
-    each.ok ? (outcomes[next++] as Outcome) : { clientId: each.clientId, ok: false, ...each.refusal },
-  );
+  return ops.map(({ clientId }, index) => {
+    const each = parsed[index];
+    return each?.ok === false ? { clientId, ok: false, ...each.refusal } : (outcomes[next++] as Outcome);
+  });
 }
 
 /** In a batch only the `clientId` must be sound, since an outcome is matched to its op by it. */

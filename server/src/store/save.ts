@@ -20,6 +20,7 @@ export interface AuditEntry {
   action: string;
   entity: string;
   entityId: string;
+  /** Where there is an `after`, the fields that it still has are left out. */
   before: object | null;
   after: object | null;
 }
@@ -129,6 +130,6 @@ export function createSave(types: ColumnTypes): Save {
       base.epoch,
       ...parts.map((part) => JSON.stringify(data.get(part))),
     ];
-    return (await connection.query({ ...statementFor(parts), values })).rowCount === 1;
+    return (await connection.query({ values, ...statementFor(parts) })).rowCount === 1;
   };
 }

@@ -115,7 +115,7 @@ export class Turns {
     const changes = draft.changes();
     if (!moved && changes.length + audit.length + receipts.length === 0) return undefined;
 
-    const head: Head = { ...window, clock: stamp, epoch: moved ? randomUUID() : base.epoch };
+    const head: Head = { clock: stamp, epoch: moved ? randomUUID() : base.epoch, ...window };
     const entries = await writing.resolve(() => journalOf(snapshot.rows, draft, base));
     const commit = { entries, receipts };
     if (moved) await connection.query('delete from store_journal where store_id = $1', [storeId]);

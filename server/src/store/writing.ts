@@ -4,9 +4,18 @@ import type { Connection } from './row-sql';
 import type { AuditEntry } from './save';
 import type { Snapshot } from './snapshot';
 
+type Fields = Record<string, unknown>;
+
 /** Who caused some row changes, and by what. */
 export type Cause = Pick<AuditEntry, 'actorMembershipId' | 'opTable' | 'action'> &
   Partial<Pick<AuditEntry, 'tappedAt' | 'clientId'>>;
+
+function replacedFields(before: Fields | null, after: Fields | null): Fields | null {
+  if (!before || !after) return before;
+  const replaced: Fields = {};
+  for (const field in before) if (before[field] !== after[field]) replaced[field] = before[field];
+  return replaced;
+}
 
 /** A commit in the making, under the store's lock. */
 export class Writing {
@@ -39,7 +48,7 @@ export class Writing {
       this.draft.write(change);
       if (!before && table === 'room_sessions') this.snapshot.rows.wholeSessions.add(id);
       if (!UNAUDITED_TABLES.includes(table))
-        this.record(cause, { entity: table, entityId: id, before, after });
+        this.record(cause, { entity: table, entityId: id, before: replacedFields(before, after), after });
     }
   }
 
