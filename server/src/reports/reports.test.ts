@@ -247,6 +247,19 @@ test('the audit log filters by kind, row, actor and business day', async () => {
   });
 });
 
+test('an audit entry gives the whole row before and after its change', async () => {
+  const { owner, hire } = await venue();
+  const id = await hire('Mina');
+  await owner.send(intent('staff_profiles', 'update', { id, displayName: 'Mina Kim' }));
+  const [renamed, previous] = (await audit(owner, `?entityId=${id}`)).rows;
+  expect(renamed.before).toEqual(previous.after);
+  expect(renamed.after).toEqual({
+    ...previous.after,
+    displayName: 'Mina Kim',
+    updatedAt: expect.any(String),
+  });
+});
+
 test('audit pages hold every entry once, in order, while the log grows', async () => {
   const { owner, storeId, hire, stay } = await venue();
   const mina = await hire('Mina');
