@@ -32,11 +32,7 @@ export const socketRoute: Route = (app, services) => {
     },
     async handler({ socket, user, member, query, request }) {
       tokens.set(socket, user.tokenId);
-      const unsubscribe = services.stores.subscribe(
-        member,
-        query,
-        outletOf(socket, request.socket, query.frames === PACKED),
-      );
+      const unsubscribe = services.stores.subscribe(member, query, outletOf(socket, query.frames === PACKED));
       socket.on('close', () => {
         tokens.delete(socket);
         unsubscribe();
