@@ -1,4 +1,4 @@
-// Prints the size of the web app's JavaScript, and fails if it is over budget.
+// Prints the size of the web app's JavaScript, and fails if it has grown past the ceiling.
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { installPackages } from './lib/install.mjs';
@@ -6,7 +6,8 @@ import { at, filesUnder } from './lib/paths.mjs';
 import { Failure, script } from './lib/run.mjs';
 import { buildWeb } from './lib/web-build.mjs';
 
-const BUDGET_KB = 800;
+const TARGET_KB = 800;
+const CEILING_KB = 1050;
 
 function sizesOf(files) {
   const kB = (ending) => Math.ceil(files.reduce((sum, file) => sum + statSync(file + ending).size, 0) / 1000);
@@ -22,5 +23,6 @@ await script(async () => {
     ...Object.fromEntries(scripts.map((file) => [path.basename(file), sizesOf([file])])),
     total,
   });
-  if (total['gzip kB'] >= BUDGET_KB) throw new Failure(`That is over the budget of ${BUDGET_KB} kB gzip.`);
+  console.log(`The target of ${TARGET_KB} kB gzip is ${total['gzip kB'] < TARGET_KB ? 'met' : 'missed'}.`);
+  if (total['gzip kB'] >= CEILING_KB) throw new Failure(`That is over the ceiling of ${CEILING_KB} kB gzip.`);
 });

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { runTool } from './run.mjs';
 
 /** Exports one platform's production bundle into a folder inside the project, with no network. */
-export function exportBundle(platform, folder, { flags = [], env } = {}) {
+export function exportBundle(platform, folder, { flags }) {
   const workers = String(Math.min(4, availableParallelism()));
   return runTool(
     'expo/bin/cli',
@@ -14,7 +14,6 @@ export function exportBundle(platform, folder, { flags = [], env } = {}) {
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DOTENV: '1',
         CI: '1',
-        ...env,
       },
     },
   );

@@ -13,7 +13,6 @@ import { writeServiceWorker } from './service-worker.mjs';
 const SOURCES = ['app', 'assets', 'components', 'domain/src', 'lib', 'public', 'scripts/lib'];
 const SETTINGS = ['app.config.ts', 'babel.config.js', 'entry.ts', 'metro.config.js', 'tsconfig.json'];
 const COMPRESSIBLE = /\.(css|html|ico|js|json|otf|svg|ttf)$/;
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const STAMP = '.build';
 
 function hashInputs() {
@@ -59,14 +58,14 @@ function swapIn(folder) {
   rmSync(previous, { recursive: true, force: true });
 }
 
-/** Brings dist/ up to date. `QUICK_BUILD=1` skips tree shaking, minifying and compression. */
+/** Brings dist/ up to date. `QUICK_BUILD=1` skips minifying and compression. */
 export function buildWeb({ quick = process.env.QUICK_BUILD === '1' } = {}) {
   return withLock('web', async () => {
     const inputs = hashInputs();
     if (isFresh(inputs, quick)) return;
     console.log(`Building the web app${quick ? ' (quick)' : ''}…`);
     const folder = at('.cache/web-next');
-    await exportBundle('web', folder, quick ? { flags: ['--no-minify'] } : { env: TREE_SHAKING });
+    await exportBundle('web', folder, { flags: quick ? ['--no-minify'] : [] });
     rmSync(path.join(folder, 'metadata.json'), { force: true });
     preloadFonts(folder);
     await writeServiceWorker(folder);
